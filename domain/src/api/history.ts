@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { fuelCodeSchema, stationIdSchema } from './fields';
+
+export const HISTORY_RETENTION_DAYS = 365;
+
+function isValidDayCount(text: string): boolean {
+  return /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= HISTORY_RETENTION_DAYS;
+}
+
+/** A number of Paris days, today included. */
+const daysParameterSchema = z
+  .string()
+  .refine(isValidDayCount, {
+    error: (issue) =>
+      `must be between 1 and ${HISTORY_RETENTION_DAYS}, received ${String(issue.input)}`,
+  })
+  .transform(Number);
+
+export const historyQuerySchema = z.object({
+  stationId: stationIdSchema,
+  fuel: fuelCodeSchema,
+  days: daysParameterSchema,
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+const pricePointSchema = z.object({
+  stationId: stationIdSchema,
+  fuel: fuelCodeSchema,
+  date: z.iso.date(),
+  price: z.number(),
+});
+export type PricePoint = z.infer<typeof pricePointSchema>;
+
+/** Points are sorted by date. A day without a point is a gap. */
+export const historyResponseSchema = z.object({ points: z.array(pricePointSchema) });
+export type HistoryResponse = z.infer<typeof historyResponseSchema>;
+
+export const statsQuerySchema = z.object({ days: daysParameterSchema });
+export type StatsQuery = z.infer<typeof statsQuerySchema>;
+
+const nationalAverageSchema = z.object({
+  fuel: fuelCodeSchema,
+  date: z.iso.date(),
+  avgPrice: z.number(),
+  stationCount: z.int(),
+});
+export type NationalAverage = z.infer<typeof nationalAverageSchema>;
+
+/** The averages of each fuel are sorted by date. */
+export const statsResponseSchema = z.object({ averages: z.array(nationalAverageSchema) });
+export type StatsResponse = z.infer<typeof statsResponseSchema>;

@@ -1,0 +1,156 @@
+import { FUEL_CODES, type FuelCode, type FuelPrice, type Snapshot, type Station } from '../model';
+import { toEuros } from '../rules/prices';
+import { MINUTE_MS } from '../time/durations';
+import {
+  COORDINATE_SCALE,
+  derivePostcode,
+  MOTORWAY_FLAG,
+  OPEN_24H_FLAG,
+  OUT_OF_STOCK_FLAG,
+  OUTLIER_FLAG,
+  type SnapshotBody,
+} from './format';
+import { SnapshotFormatError, validateSnapshotBody } from './validate';
+
+// The encoder writes a cell for every row and index, which the `!` assertions below rely on.
+
+const FUELS_BY_MASK: FuelCode[][] = Array.from({ length: 1 << FUEL_CODES.length }, (_, mask) =>
+  FUEL_CODES.filter((_fuel, bit) => mask & (1 << bit)),
+);
+
+/** Returns a function that decodes the next row of `body.details` as a station without prices. */
+function createStationReader({ details: columns, tables }: SnapshotBody): (id: string) => Station {
+  const serviceSets = tables.serviceSets.map((labelIndexes) =>
+    labelIndexes.map((index) => tables.serviceLabels[index]!),
+  );
+  let row = -1;
+  let scaledLat = 0;
+  let scaledLon = 0;
+
+  return (id) => {
+    row++;
+    scaledLat += columns.latDelta[row]!;
+    scaledLon += columns.lonDelta[row]!;
+    const flags = columns.flags[row]!;
+    return {
+      id,
+      name: columns.name[row] ?? null,
+      brand: tables.brands[columns.brandIndex[row]!] ?? null,
+      address: columns.address[row]!,
+      city: columns.city[row]!,
+      postcode: columns.postcode[row] ?? derivePostcode(id),
+      lat: scaledLat / COORDINATE_SCALE,
+      lon: scaledLon / COORDINATE_SCALE,
+      isMotorway: (flags & MOTORWAY_FLAG) !== 0,
+      is24h: (flags & OPEN_24H_FLAG) !== 0,
+      hours: tables.hours[columns.hoursIndex[row]!]!,
+      services: serviceSets[columns.serviceSetIndex[row]!]!,
+      closure: columns.closure[row] ?? null,
+      delistedAt: columns.delistedAt[row] ?? null,
+      updatedAt: null,
+      prices: {},
+    };
+  };
+}
+
+/** Returns a function that decodes the next row of `body.prices`. */
+function createPriceReader(body: SnapshotBody): (stationId: string, fuel: FuelCode) => FuelPrice {
+  const columns = body.prices;
+  const polledMinute = Math.floor(body.polledAt / MINUTE_MS);
+  let row = -1;
+
+  return (stationId, fuel) => {
+    row++;
+    const price = columns.price[row] ?? null;
+    const updatedAge = columns.updatedAge[row] ?? null;
+    const outOfStockAge = columns.outOfStockAge[row] ?? null;
+    const previousDayDelta = columns.previousDayDelta[row] ?? null;
+    const flags = columns.flags[row]!;
+    return {
+      stationId,
+      fuel,
+      price: price === null ? null : toEuros(price),
+      updatedAt: updatedAge === null ? null : (polledMinute - updatedAge) * MINUTE_MS,
+      outOfStock: (flags & OUT_OF_STOCK_FLAG) !== 0,
+      outOfStockSince: outOfStockAge === null ? null : (polledMinute - outOfStockAge) * MINUTE_MS,
+      isOutlier: (flags & OUTLIER_FLAG) !== 0,
+      previousDayPrice: previousDayDelta === null ? null : toEuros((price ?? 0) + previousDayDelta),
+    };
+  };
+}
+
+function findNewestPriceTime(station: Station): number | null {
+  let newest: number | null = null;
+  for (const fuel in station.prices) {
+    const updatedAt = station.prices[fuel as FuelCode]!.updatedAt;
+    if (updatedAt !== null && (newest === null || updatedAt > newest)) newest = updatedAt;
+  }
+  return newest;
+}
+
+/** Replaces the changed entries of `stationsById`, without mutating any existing station. */
+function mergeBody(stationsById: Map<string, Station>, body: SnapshotBody): void {
+  const readStation = createStationReader(body);
+  const readPrice = createPriceReader(body);
+  const columns = body.stations;
+
+  for (const id of body.removedStationIds) stationsById.delete(id);
+  columns.id.forEach((id, row) => {
+    const previous = stationsById.get(id);
+    const station = columns.hasDetails[row] ? readStation(id) : previous && { ...previous };
+    if (!station) throw new SnapshotFormatError(`station ${id} is new but has no details`);
+
+    if (previous) {
+      station.prices = { ...previous.prices };
+      for (const fuel of FUELS_BY_MASK[columns.removedFuelMask[row]!]!) delete station.prices[fuel];
+    }
+    for (const fuel of FUELS_BY_MASK[columns.changedFuelMask[row]!]!) {
+      station.prices[fuel] = readPrice(id, fuel);
+    }
+    station.updatedAt = findNewestPriceTime(station);
+    stationsById.set(id, station);
+  });
+}
+
+/**
+ * Applies parsed `GET /snapshot` responses in order. A full response replaces what precedes it.
+ * Unchanged stations keep their identity, and `base` is not modified.
+ *
+ * @throws SnapshotFormatError when a body is malformed or continues another version.
+ */
+export function applySnapshotBodies(base: Snapshot | null, bodies: readonly unknown[]): Snapshot {
+  const stationsById = new Map(base?.stationsById);
+  let header: Snapshot | SnapshotBody | null = base;
+
+  for (const body of bodies.map(validateSnapshotBody)) {
+    if (body.baseVersion === null) {
+      stationsById.clear();
+    } else if (body.baseVersion !== header?.version) {
+      throw new SnapshotFormatError(
+        `baseVersion must be ${header?.version ?? null}, received ${body.baseVersion}`,
+      );
+    }
+    mergeBody(stationsById, body);
+    header = body;
+  }
+  if (header === null) throw new SnapshotFormatError('bodies must not be empty when base is null');
+
+  return {
+    version: header.version,
+    polledAt: header.polledAt,
+    newestPriceAt: header.newestPriceAt,
+    stations: Array.from(stationsById.values()).sort((first, second) =>
+      first.id < second.id ? -1 : 1,
+    ),
+    stationsById,
+  };
+}
+
+/** Decodes a parsed full response, and also lists all its prices in one array. */
+export function decodeSnapshot(body: unknown): Snapshot & { prices: FuelPrice[] } {
+  const snapshot = applySnapshotBodies(null, [body]);
+  return {
+    ...snapshot,
+    prices: snapshot.stations.flatMap((station) => Object.values(station.prices)),
+  };
+}
