@@ -4,6 +4,8 @@ import pg from 'pg';
 import type { DatabaseSchema } from './schema';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Without TCP keep-alive, a query to a host that has vanished never settles. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export interface Database {
   /** The query builder. Identifiers are camelCase in TypeScript and snake_case in SQL. */
@@ -26,6 +28,8 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // Without listeners, a dropped connection would end the process. The pool replaces the
   // connection, and a query that was using it rejects with the cause.

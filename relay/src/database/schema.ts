@@ -1,4 +1,5 @@
 import type { AlertTables } from '../alerts/tables';
 import type { ReportTables } from '../reports/tables';
+import type { PriceTables } from './priceTables';
 
-export type DatabaseSchema = AlertTables & ReportTables;
+export type DatabaseSchema = PriceTables & AlertTables & ReportTables;

@@ -1,0 +1,95 @@
+import {
+  isPriceInRange,
+  parseParisTimestamp,
+  stationIdSchema,
+  toMilliEuros,
+  type Closure,
+  type FuelCode,
+} from '@centilitre/domain';
+
+import type { Attributes, StationElement } from './parseFeed';
+
+const FUELS_BY_FEED_ID = new Map<string | undefined, FuelCode>([
+  ['1', 'diesel'],
+  ['2', 'sp95'],
+  ['3', 'e85'],
+  ['4', 'lpg'],
+  ['5', 'e10'],
+  ['6', 'sp98'],
+]);
+
+/** The feed began in 2007, so an earlier time (year 0216, or 1970) is a typing error. */
+const EARLIEST_TIMESTAMP = parseParisTimestamp('2007-01-01 00:00:00');
+/** Files published before this instant give prices in thousandths of a euro. */
+const EURO_UNIT_START = parseParisTimestamp('2022-01-01 00:00:00');
+
+export interface PriceEntry {
+  fuel: FuelCode;
+  priceMilli: number;
+  updatedAt: number;
+}
+
+export interface ShortageEntry {
+  fuel: FuelCode;
+  /** False when the entry declares that the fuel is not sold. */
+  isTemporary: boolean;
+  startAt: number | null;
+  endAt: number | null;
+}
+
+export interface ClosureEntry {
+  kind: Closure['kind'];
+  startAt: number;
+  endAt: number | null;
+}
+
+export function parseStationId(station: StationElement): string | null {
+  return stationIdSchema.safeParse(station.attributes.id).data ?? null;
+}
+
+export function parseFuel(attributes: Attributes): FuelCode | undefined {
+  return FUELS_BY_FEED_ID.get(attributes.id);
+}
+
+function parseTimestamp(text: string | undefined): number | null {
+  if (!text) return null;
+  const instant = parseParisTimestamp(text);
+  return instant >= EARLIEST_TIMESTAMP ? instant : null;
+}
+
+/** Leaves out entries with an unknown fuel, an invalid time or an out-of-range price. */
+export function parsePrices(station: StationElement): PriceEntry[] {
+  const entries: PriceEntry[] = [];
+  for (const attributes of station.prices) {
+    const fuel = parseFuel(attributes);
+    const updatedAt = parseTimestamp(attributes.maj);
+    if (fuel === undefined || updatedAt === null) continue;
+    const value = Number(attributes.valeur);
+    const euros = updatedAt < EURO_UNIT_START && !isPriceInRange(value) ? value / 1000 : value;
+    if (isPriceInRange(euros)) entries.push({ fuel, priceMilli: toMilliEuros(euros), updatedAt });
+  }
+  return entries;
+}
+
+export function parseShortages(station: StationElement): ShortageEntry[] {
+  return station.shortages.flatMap((attributes) => {
+    const fuel = parseFuel(attributes);
+    if (fuel === undefined) return [];
+    return {
+      fuel,
+      isTemporary: attributes.type === 'temporaire',
+      startAt: parseTimestamp(attributes.debut),
+      endAt: parseTimestamp(attributes.fin),
+    };
+  });
+}
+
+export function parseClosures(station: StationElement): ClosureEntry[] {
+  return station.closures.flatMap(({ type = '', debut, fin }) => {
+    const startAt = parseTimestamp(debut);
+    if (startAt === null) return [];
+    // `D` or `definitive`.
+    const kind = /^d/i.test(type) ? 'permanent' : 'temporary';
+    return { kind, startAt, endAt: parseTimestamp(fin) };
+  });
+}

@@ -1,0 +1,160 @@
+import { randomBytes } from 'node:crypto';
+
+import { FUEL_CODES, type SnapshotHeader } from '@centilitre/domain';
+import { sql } from 'kysely';
+
+import { iterateBatches } from '../batches';
+import { acquireLock } from '../database/advisoryLocks';
+import type { DatabaseTransaction } from '../database/connection';
+import {
+  NOT_SOLD_STATE,
+  type FuelState,
+  type FuelStates,
+  type StationRecord,
+  type StationState,
+} from './stationRecord';
+
+/** About two days of polls. An older `since` gets the full snapshot. */
+export const RETAINED_VERSION_COUNT = 300;
+
+const FUEL_STATE_FIELDS = Object.keys(NOT_SOLD_STATE) as (keyof FuelState)[];
+
+/**
+ * Returns null before the first poll. Only the rows that changed since `cachedState` are read,
+ * unless the database does not know its version, as after a restore.
+ */
+export async function loadStationState(
+  transaction: DatabaseTransaction,
+  cachedState: StationState | null,
+): Promise<StationState | null> {
+  const versions = await transaction
+    .selectFrom('snapshotVersion')
+    .selectAll()
+    .orderBy('sequence')
+    .execute();
+  const latest = versions.at(-1);
+  if (!latest) return null;
+  if (latest.version === cachedState?.header.version) return cachedState;
+
+  const sequencesByVersion = new Map(versions.map((row) => [row.version, row.sequence]));
+  const base =
+    cachedState && sequencesByVersion.has(cachedState.header.version) ? cachedState : null;
+  const recordsById = new Map(base?.recordsById);
+  const changedRecords = await transaction
+    .selectFrom('station')
+    .selectAll()
+    .where('sequence', '>', base?.sequence ?? 0)
+    .execute();
+  for (const record of changedRecords) recordsById.set(record.id, record);
+
+  return {
+    header: {
+      version: latest.version,
+      polledAt: latest.polledAt.getTime(),
+      newestPriceAt: latest.newestPriceAt?.getTime() ?? null,
+    },
+    sequence: latest.sequence,
+    sequencesByVersion,
+    recordsById,
+  };
+}
+
+/** Excludes other writers until `transaction` ends, and returns the state that they left. */
+export async function lockStationState(
+  transaction: DatabaseTransaction,
+  cachedState: StationState | null,
+): Promise<StationState | null> {
+  await acquireLock(transaction, 'stationWrite');
+  return loadStationState(transaction, cachedState);
+}
+
+function isSameJson(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+function isSameFuelState(previous: FuelState, next: FuelState): boolean {
+  return FUEL_STATE_FIELDS.every(
+    (field) => field === 'sequence' || previous[field] === next[field],
+  );
+}
+
+/** Marks the parts of `next` that differ from `previous`. Returns null when none does. */
+function assignSequences(
+  previous: StationRecord | undefined,
+  next: StationRecord,
+  sequence: number,
+): StationRecord | null {
+  const hasSameDetails =
+    previous?.isRemoved === next.isRemoved && isSameJson(previous.details, next.details);
+  let isChanged =
+    !hasSameDetails ||
+    previous.isInFeed !== next.isInFeed ||
+    !isSameJson(previous.declaredClosure, next.declaredClosure);
+
+  const fuels: FuelStates = { ...previous?.fuels };
+  for (const fuel of FUEL_CODES) {
+    const nextState = next.fuels[fuel] ?? NOT_SOLD_STATE;
+    if (isSameFuelState(fuels[fuel] ?? NOT_SOLD_STATE, nextState)) continue;
+    fuels[fuel] = { ...nextState, sequence };
+    isChanged = true;
+  }
+  if (!isChanged) return null;
+  const detailsSequence = hasSameDetails ? previous.detailsSequence : sequence;
+  return { ...next, sequence, detailsSequence, fuels };
+}
+
+async function upsertRecords(
+  transaction: DatabaseTransaction,
+  records: StationRecord[],
+): Promise<void> {
+  await sql`
+    insert into station
+      (id, sequence, details_sequence, is_in_feed, is_removed, details, declared_closure, fuels)
+    select * from json_to_recordset(${JSON.stringify(records)}) as record (
+      id text, sequence integer, "detailsSequence" integer, "isInFeed" boolean,
+      "isRemoved" boolean, details json, "declaredClosure" json, fuels json
+    )
+    on conflict (id) do update set
+      sequence = excluded.sequence, details_sequence = excluded.details_sequence,
+      is_in_feed = excluded.is_in_feed, is_removed = excluded.is_removed,
+      details = excluded.details, declared_closure = excluded.declared_closure,
+      fuels = excluded.fuels
+  `.execute(transaction);
+}
+
+/**
+ * Stores a new version that follows `state`, which `lockStationState` returned. Writes only the
+ * `records` that differ from it, and returns their count.
+ */
+export async function saveVersion(
+  transaction: DatabaseTransaction,
+  state: StationState | null,
+  records: Iterable<StationRecord>,
+  { polledAt, newestPriceAt }: Omit<SnapshotHeader, 'version'>,
+): Promise<number> {
+  const sequence = (state?.sequence ?? 0) + 1;
+  let changedCount = 0;
+  for await (const batch of iterateBatches(records)) {
+    const changedRecords = batch.flatMap(
+      (record) => assignSequences(state?.recordsById.get(record.id), record, sequence) ?? [],
+    );
+    if (changedRecords.length > 0) await upsertRecords(transaction, changedRecords);
+    changedCount += changedRecords.length;
+  }
+
+  await transaction
+    .insertInto('snapshotVersion')
+    .values({
+      sequence,
+      // Random, so that a restored database never gives an old version to other content.
+      version: randomBytes(8).toString('hex'),
+      polledAt: new Date(polledAt),
+      newestPriceAt: newestPriceAt === null ? null : new Date(newestPriceAt),
+    })
+    .execute();
+  await transaction
+    .deleteFrom('snapshotVersion')
+    .where('sequence', '<=', sequence - RETAINED_VERSION_COUNT)
+    .execute();
+  return changedCount;
+}
