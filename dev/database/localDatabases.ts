@@ -10,7 +10,7 @@ if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
 
 function getServerUrl(): string {
   const username = encodeURIComponent(userInfo().username);
-  return process.env.DATABASE_URL ?? `postgres://${username}@localhost:5432/postgres`;
+  return process.env.DATABASE_URL || `postgres://${username}@localhost:5432/postgres`;
 }
 
 async function executeOnServer(statement: ReturnType<typeof sql>): Promise<unknown[]> {
@@ -30,6 +30,11 @@ export async function ensureDatabase(databaseName: string): Promise<string> {
   const databaseUrl = new URL(getServerUrl());
   databaseUrl.pathname = `/${databaseName}`;
   return databaseUrl.href;
+}
+
+/** Fails when a client is connected to the database. */
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await executeOnServer(sql`drop database if exists ${sql.id(databaseName)}`);
 }
 
 export interface TemporaryDatabase {

@@ -1,12 +1,12 @@
 import { DAY_MS, FUEL_CODES, HOUR_MS, type FuelCode } from '@centilitre/domain';
 
 import type { FeedShortage } from '../feed/feedFile';
-import type { PriceSeries } from './priceModel';
+import type { PriceSchedule } from './priceModel';
 import { createWeightedSampler, type Random } from './random';
 
 /** The fuels that a station sells, and its permanent declarations about the others. */
 export interface FuelRange {
-  priceSeries: PriceSeries[];
+  priceSchedules: PriceSchedule[];
   shortages: FeedShortage[];
 }
 
@@ -62,14 +62,14 @@ export function drawFuelRange(markup: number, isInCorsica: boolean, random: Rand
   const updateOffsetMs = random.getInteger(0, updateIntervalMs);
   const stationMarkup = markup + random.getNumber(-0.01, 0.01);
 
-  const fuelRange: FuelRange = { priceSeries: [], shortages: [] };
+  const fuelRange: FuelRange = { priceSchedules: [], shortages: [] };
   for (const fuel of FUEL_CODES) {
     if (!soldFuels.includes(fuel)) {
       fuelRange.shortages.push(...drawNotSoldDeclarations(fuel, random));
     } else if (hasNoPrice || random.getBoolean(LONG_SHORTAGE_PROBABILITY)) {
       fuelRange.shortages.push({ fuel, type: 'temporaire', since: drawDeclarationTime(random) });
     } else {
-      fuelRange.priceSeries.push({
+      fuelRange.priceSchedules.push({
         fuel,
         seed: random.getInteger(0, 2 ** 30),
         markup: stationMarkup + random.getNumber(-0.004, 0.004),

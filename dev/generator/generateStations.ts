@@ -45,9 +45,9 @@ export function buildStationAt(profile: StationProfile, now: number): GeneratedS
   const priceInstant = Math.min(now, getLastTradingInstant(profile, now));
   const prices: FeedStation['prices'] = [];
   const shortages = [...profile.shortages];
-  for (const series of profile.priceSeries) {
-    const { fuel } = series;
-    const { updatedAt, priceMilli } = computePriceUpdate(series, priceInstant);
+  for (const schedule of profile.priceSchedules) {
+    const { fuel } = schedule;
+    const { updatedAt, priceMilli } = computePriceUpdate(schedule, priceInstant);
     if (profile.hasOutlier && fuel === 'diesel') {
       const dayStart = getParisDayStart(toParisDate(now));
       prices.push({ fuel, price: OUTLIER_DIESEL_PRICE, updatedAt: dayStart });

@@ -2,11 +2,11 @@ import { DAY_MS, SECOND_MS, type FuelCode } from '@centilitre/domain';
 
 import { getRandomValueAt } from './random';
 
-// A price is a pure function of its series and an instant. History, today's feed and the feed
+// A price is a pure function of its schedule and an instant. History, today's feed and the feed
 // after a restart therefore agree without any stored state.
 
 /** How one station prices one fuel. */
-export interface PriceSeries {
+export interface PriceSchedule {
   fuel: FuelCode;
   seed: number;
   /** The difference from the national base price, as a fraction of it. */
@@ -52,12 +52,12 @@ export function computeBasePriceMilli(fuel: FuelCode, instant: number): number {
 }
 
 /** Returns the last update at or before `instant`. */
-export function computePriceUpdate(series: PriceSeries, instant: number): PriceUpdate {
-  const { fuel, seed, markup, updateIntervalMs, updateOffsetMs } = series;
+export function computePriceUpdate(schedule: PriceSchedule, instant: number): PriceUpdate {
+  const { fuel, seed, markup, updateIntervalMs, updateOffsetMs } = schedule;
   const updateIndex = Math.floor((instant - updateOffsetMs) / updateIntervalMs);
   const exactTime = updateOffsetMs + updateIndex * updateIntervalMs;
   const updatedAt = Math.floor(exactTime / SECOND_MS) * SECOND_MS;
-  if (getRandomValueAt(seed, -updateIndex) < series.shortageProbability) {
+  if (getRandomValueAt(seed, -updateIndex) < schedule.shortageProbability) {
     return { updatedAt, priceMilli: null };
   }
 

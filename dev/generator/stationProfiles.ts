@@ -66,8 +66,8 @@ function drawPrecision({ lat, lon }: Coordinates, random: Random): Coordinates {
   return { lat: Number(lat.toFixed(decimalCount)), lon: Number(lon.toFixed(decimalCount)) };
 }
 
-function isRegularDieselStation({ priceSeries, closurePlan }: StationProfile): boolean {
-  return closurePlan === null && priceSeries.some(({ fuel }) => fuel === 'diesel');
+function isRegularDieselStation({ priceSchedules, closurePlan }: StationProfile): boolean {
+  return closurePlan === null && priceSchedules.some(({ fuel }) => fuel === 'diesel');
 }
 
 export function generateStationProfiles(options: ProfileOptions = {}): StationProfile[] {
