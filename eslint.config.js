@@ -79,7 +79,8 @@ export default defineConfig(
   },
   {
     files: TEST_FILES,
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    // Playwright reads a fixture's dependencies from its destructuring pattern, even when empty.
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
   },
   {
     files: ['**/*.config.js', 'mobile/plugins/**/*.js'],

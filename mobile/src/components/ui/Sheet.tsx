@@ -1,0 +1,119 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { SCREEN_MARGIN } from '../../theme/layout';
+import { useTheme } from '../../theme/ThemeProvider';
+import { RADII } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const HANDLE_HEIGHT = 24;
+const ESTIMATED_CONTENT_HEIGHT = 320;
+
+function DimmedBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called for the close button, a drag, the backdrop and Android's back button. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Rendered at the app's root: use `router`, not the hooks of the current screen. */
+  children: ReactNode;
+}
+
+/** A modal sheet as tall as its content, which scrolls when the screen is too short. */
+export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - SCREEN_MARGIN;
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+  // The library's dynamic sizing leaves a gap under the sheet on Android.
+  const snapPoints = useMemo(
+    () => [Math.min(contentHeight + HANDLE_HEIGHT, maxHeight)],
+    [contentHeight, maxHeight],
+  );
+
+  useAndroidBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      if (isPresentedRef.current) {
+        Keyboard.dismiss();
+        modalRef.current?.dismiss();
+      }
+      return undefined;
+    }
+    // A sheet presented in the frame in which another is dismissed never appears.
+    const frame = requestAnimationFrame(() => {
+      isPresentedRef.current = true;
+      modalRef.current?.present();
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    isPresentedRef.current = false;
+    if (isOpen) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      topInset={insets.top}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      backdropComponent={DimmedBackdrop}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADII.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          onLayout={(event) => setContentHeight(Math.ceil(event.nativeEvent.layout.height))}
+          className="px-4"
+          style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+        >
+          <View className="flex-row gap-2 pb-3">
+            <View className="min-h-11 flex-1 justify-center">
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="detail" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <IconButton icon={X} label={t('common.close')} variant="muted" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const favoritesMessages = defineMessages({ fr: {}, en: {} });
