@@ -1,0 +1,55 @@
+import {
+  countActiveFilters,
+  listOffers,
+  matchesFilters,
+  type FuelCode,
+  type Offer,
+  type Snapshot,
+  type StationFilters,
+} from '@centilitre/domain';
+import memoizeOne from 'memoize-one';
+
+import { useRuntime } from '../runtime/RuntimeProvider';
+import { useNow } from '../store/clockStore';
+import { useFilters } from '../store/filtersStore';
+import { usePreference } from '../store/preferencesStore';
+import { useSelectedFuel } from '../store/selectedFuelStore';
+import { useSnapshot } from '../store/snapshotStore';
+
+const COMBINED_FUELS: FuelCode[] = ['sp95', 'e10'];
+
+interface OfferSelectors {
+  list: (snapshot: Snapshot | null, fuel: FuelCode, isCombined: boolean, now: number) => Offer[];
+  filter: (offers: Offer[], filters: StationFilters) => Offer[];
+}
+
+/** Shared by the Map and Compare, which are both mounted and would each scan every station. */
+function createOfferSelectors(): OfferSelectors {
+  return {
+    list: memoizeOne<OfferSelectors['list']>((snapshot, fuel, isCombined, now) =>
+      listOffers(snapshot?.stations ?? [], isCombined ? COMBINED_FUELS : [fuel], now),
+    ),
+    filter: memoizeOne<OfferSelectors['filter']>((offers, filters) =>
+      countActiveFilters(filters) === 0
+        ? offers
+        : offers.filter((offer) => matchesFilters(offer.station, filters)),
+    ),
+  };
+}
+
+/** True while SP95 and E10 are compared together, so that each price must name its fuel. */
+export function useAreFuelsCombined(): boolean {
+  const fuel = useSelectedFuel();
+  return usePreference('combinesSp95AndE10') && COMBINED_FUELS.includes(fuel);
+}
+
+/** The offers of the selected fuel in all of France, whatever the filters. */
+export function useUnfilteredOffers(): Offer[] {
+  const selectors = useRuntime().get(createOfferSelectors);
+  return selectors.list(useSnapshot(), useSelectedFuel(), useAreFuelsCombined(), useNow());
+}
+
+/** The offers of the selected fuel in all of France that pass the filters. */
+export function useOffers(): Offer[] {
+  return useRuntime().get(createOfferSelectors).filter(useUnfilteredOffers(), useFilters());
+}

@@ -1,0 +1,40 @@
+import type { Services } from '../services/types';
+import { createOrderedStorage, type OrderedStorage } from './orderedStorage';
+
+export const STORE_KEY_PREFIX = 'store/';
+
+/** Creates something that exists once per runtime, such as a store or a request queue. */
+export type RuntimeFactory<Instance> = (runtime: Runtime) => Instance;
+
+/**
+ * Owns all the app's state, from launch until the user deletes their data. Deletion replaces the
+ * runtime, so a request still in flight can only update state that is no longer shown or saved.
+ */
+export interface Runtime {
+  services: Omit<Services, 'storage'>;
+  storage: OrderedStorage;
+  /** The persisted stores' text at launch, by storage key. */
+  storedDocuments: ReadonlyMap<string, string>;
+  /** Returns this runtime's instance of `factory`, creating it on first use. */
+  get: <Instance>(factory: RuntimeFactory<Instance>) => Instance;
+}
+
+/** Reads the persisted stores up front, so that no screen renders before its data. */
+export async function loadRuntime({ storage, ...services }: Services): Promise<Runtime> {
+  const storeKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(STORE_KEY_PREFIX));
+  const entries = await Promise.all(
+    storeKeys.map(async (key) => [key, (await storage.getItem(key)) ?? ''] as const),
+  );
+  const instances = new Map<RuntimeFactory<unknown>, unknown>();
+
+  const runtime: Runtime = {
+    services,
+    storage: createOrderedStorage(storage),
+    storedDocuments: new Map(entries),
+    get<Instance>(factory: RuntimeFactory<Instance>) {
+      if (!instances.has(factory)) instances.set(factory, factory(runtime));
+      return instances.get(factory) as Instance;
+    },
+  };
+  return runtime;
+}

@@ -1,0 +1,18 @@
+import type { RelayClient } from '../api/relayClient';
+import type { AppConfig } from '../config/appConfig';
+import type { ConnectivityService } from './connectivity';
+import type { LinkService } from './links';
+import type { LocationService } from './location';
+import type { PushChannel } from './push';
+import type { StorageService } from './storage';
+
+/** Everything outside the JavaScript runtime. An entry point passes these to `<App>`. */
+export interface Services {
+  config: AppConfig;
+  connectivity: ConnectivityService;
+  links: LinkService;
+  location: LocationService;
+  push: PushChannel;
+  relay: RelayClient;
+  storage: StorageService;
+}
