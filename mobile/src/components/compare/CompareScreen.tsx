@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenTitle } from '../ui/Screen';
+
+export function CompareScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenTitle title={t('common.tabs.compare')} />
+    </Screen>
+  );
+}
