@@ -1,0 +1,52 @@
+import type { PushChannel, PushMessage, PushToken } from '@centilitre/mobile/src/services/push';
+
+import { answerPrompt, type FakePermission } from './fakePermission';
+import { createListenerSet } from './listenerSet';
+
+export const FAKE_PUSH_TOKEN = 'fake-push-token';
+
+export interface FakePush extends PushChannel {
+  permission: FakePermission;
+  isRegistered: boolean;
+  /** A tap emitted before the app listens is delivered when it does, as on a cold start. */
+  emitMessage: (message: PushMessage) => void;
+  rotateToken: (pushToken: string) => void;
+}
+
+export function createFakePush(
+  permission: FakePermission = { state: 'askable', promptAnswer: 'granted' },
+): FakePush {
+  const messageListeners = createListenerSet<PushMessage>();
+  const tokenListeners = createListenerSet<PushToken>();
+  let token: PushToken = { pushToken: FAKE_PUSH_TOKEN, platform: 'android' };
+  let launchMessage: PushMessage | null = null;
+
+  const fake: FakePush = {
+    permission,
+    isRegistered: false,
+    getPermission: async () => permission.state,
+    requestPermission: async () => answerPrompt(permission),
+    async getToken() {
+      fake.isRegistered = true;
+      return token;
+    },
+    onTokenChange: tokenListeners.add,
+    onMessage(listener) {
+      if (launchMessage) listener(launchMessage);
+      launchMessage = null;
+      return messageListeners.add(listener);
+    },
+    async unregister() {
+      fake.isRegistered = false;
+    },
+    emitMessage(message) {
+      if (messageListeners.isEmpty() && message.isTapped) launchMessage = message;
+      else messageListeners.emit(message);
+    },
+    rotateToken(pushToken) {
+      token = { ...token, pushToken };
+      tokenListeners.emit(token);
+    },
+  };
+  return fake;
+}

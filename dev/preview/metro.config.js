@@ -1,0 +1,3 @@
+const createMetroConfig = require('@centilitre/mobile/createMetro.config');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,14 @@
+import './preview.css';
+
+import { Dimensions, TextInput } from 'react-native';
+
+/** Supplies what the app expects of a phone and react-native-web lacks. */
+export function emulatePhone(fontScale: number): void {
+  // Text sizes are in rem, so the root font size acts as the system's text size.
+  document.documentElement.style.fontSize = `${fontScale * 100}%`;
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale });
+
+  // BottomSheetTextInput calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}
