@@ -48,12 +48,14 @@ export function RuntimeProvider({ children }: { children: ReactNode }): ReactNod
   const value = useMemo(() => {
     if (!runtime) return null;
     const eraseStorage = async (retainedKeys: string[]): Promise<void> => {
+      // A slow upload must not delay the return to onboarding, so only storage is awaited.
+      const requestsSettled = runtime.close();
       await runtime.storage.close();
       try {
         const keys = await services.storage.getAllKeys();
         await services.storage.multiRemove(keys.filter((key) => !retainedKeys.includes(key)));
       } finally {
-        await loadRuntime(services).then(setRuntime, setLoadError);
+        await loadRuntime(services, requestsSettled).then(setRuntime, setLoadError);
       }
     };
     return { runtime, eraseStorage };

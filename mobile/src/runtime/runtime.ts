@@ -1,4 +1,5 @@
 import type { Services } from '../services/types';
+import { createClosableRelay } from './closableRelay';
 import { createOrderedStorage, type OrderedStorage } from './orderedStorage';
 
 export const STORE_KEY_PREFIX = 'store/';
@@ -17,23 +18,40 @@ export interface Runtime {
   storedDocuments: ReadonlyMap<string, string>;
   /** Returns this runtime's instance of `factory`, creating it on first use. */
   get: <Instance>(factory: RuntimeFactory<Instance>) => Instance;
+  /** True once the user has deleted their data: this runtime's tasks must stop. */
+  isClosed: () => boolean;
+  /** Resolves when no upload of a replaced runtime is in flight any more. */
+  previousRequestsSettled: Promise<unknown>;
+  /** Stops uploads and storage writes. Resolves when the uploads in flight have settled. */
+  close: () => Promise<unknown>;
 }
 
 /** Reads the persisted stores up front, so that no screen renders before its data. */
-export async function loadRuntime({ storage, ...services }: Services): Promise<Runtime> {
+export async function loadRuntime(
+  { storage, ...services }: Services,
+  previousRequestsSettled: Promise<unknown> = Promise.resolve(),
+): Promise<Runtime> {
   const storeKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(STORE_KEY_PREFIX));
   const entries = await Promise.all(
     storeKeys.map(async (key) => [key, (await storage.getItem(key)) ?? ''] as const),
   );
   const instances = new Map<RuntimeFactory<unknown>, unknown>();
+  const relay = createClosableRelay(services.relay);
+  let isClosed = false;
 
   const runtime: Runtime = {
-    services,
+    services: { ...services, relay },
     storage: createOrderedStorage(storage),
     storedDocuments: new Map(entries),
     get<Instance>(factory: RuntimeFactory<Instance>) {
       if (!instances.has(factory)) instances.set(factory, factory(runtime));
       return instances.get(factory) as Instance;
+    },
+    isClosed: () => isClosed,
+    previousRequestsSettled,
+    close() {
+      isClosed = true;
+      return Promise.all([previousRequestsSettled, relay.close(), runtime.storage.close()]);
     },
   };
   return runtime;
