@@ -19,3 +19,4 @@ export { COORDINATE_SCALE, type SnapshotBody } from './snapshot/format';
 export { SnapshotFormatError } from './snapshot/validate';
 export * from './time/durations';
 export * from './time/parisTime';
+export * from './towns/towns';
