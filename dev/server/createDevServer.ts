@@ -50,6 +50,7 @@ export interface DevServer {
   pushSender: FakePushSender;
   /** Does now what the dev server does every 10 minutes: polls a fake feed and prunes old data. */
   runScheduledPoll: () => Promise<void>;
+  /** May be called more than once. */
   stop: () => Promise<void>;
 }
 
@@ -117,6 +118,14 @@ async function startOnDatabase(database: Database, options: DevServerOptions): P
     );
   }, POLL_INTERVAL_MS);
 
+  async function stopServer(): Promise<void> {
+    clearInterval(pollTimer);
+    await feedController.waitUntilIdle();
+    await relay.stop();
+    await database.close();
+  }
+
+  let stopPromise: Promise<void> | undefined;
   const { port } = server.server.address() as AddressInfo;
   return {
     url: `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${port}`,
@@ -125,12 +134,7 @@ async function startOnDatabase(database: Database, options: DevServerOptions): P
     clock,
     pushSender,
     runScheduledPoll,
-    async stop() {
-      clearInterval(pollTimer);
-      await feedController.waitUntilIdle();
-      await relay.stop();
-      await database.close();
-    },
+    stop: () => (stopPromise ??= stopServer()),
   };
 }
 
