@@ -1,17 +1,16 @@
-import type { ExpoConfig } from 'expo/config';
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
 
-const config: ExpoConfig = {
+import { createExpoConfig } from './native/createExpoConfig';
+
+const relayUrl = process.env.RELAY_URL ?? '';
+if (URL.parse(relayUrl)?.protocol !== 'https:') {
+  throw new Error(`RELAY_URL must be an https URL in a release, received "${relayUrl}"`);
+}
+
+export default createExpoConfig({
   name: 'Centilitre',
-  slug: 'centilitre',
-  scheme: 'centilitre',
-  version: '1.0.0',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  platforms: ['ios', 'android'],
-  ios: { bundleIdentifier: 'fr.centilitre.app' },
-  android: { package: 'fr.centilitre.app' },
-  plugins: ['expo-router', '@maplibre/maplibre-react-native'],
-  extra: { relayUrl: process.env.RELAY_URL, mapboxToken: process.env.MAPBOX_TOKEN },
-};
-
-export default config;
+  applicationId: 'fr.centilitre.app',
+  relayUrl,
+  apsEnvironment: 'production',
+});
