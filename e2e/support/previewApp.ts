@@ -8,6 +8,18 @@ function seedLocalStorage(entries) {
   for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
 }
 
+// Chromium's offline emulation resets `navigator.onLine` at each page load.
+function overrideOnlineState() {
+  Object.defineProperty(navigator, 'onLine', {
+    get: () => sessionStorage.getItem('airplane-mode') !== 'true',
+  });
+}
+
+function announceAirplaneMode(isOn) {
+  sessionStorage.setItem('airplane-mode', String(isOn));
+  dispatchEvent(new Event(isOn ? 'offline' : 'online'));
+}
+
 /** Drives the browser preview as one phone. */
 export async function createPreviewApp(page, defaultPhoneSettings) {
   const context = page.context();
@@ -17,6 +29,7 @@ export async function createPreviewApp(page, defaultPhoneSettings) {
   page.on('pageerror', (error) => pageErrors.push(error));
   // A running Metro would reload the page at each file change.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.addInitScript(overrideOnlineState);
 
   async function open(path) {
     await page.goto(previewUrl + path);
@@ -71,6 +84,7 @@ export async function createPreviewApp(page, defaultPhoneSettings) {
         });
       }
       await context.setOffline(isOn);
+      await page.evaluate(announceAirplaneMode, isOn);
     },
 
     /** Returns everything that the app has stored, by key. */
