@@ -1,9 +1,12 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { createInstance } from 'i18next';
 
-import { buildTranslation } from '../../mobile/src/i18n/translations';
 import { test as appTest } from './fixtures';
+
+// The app's workspace is CommonJS.
+const { buildTranslation } = createRequire(import.meta.url)('../../mobile/src/i18n/translations');
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const LAYOUT_SETTLE_MS = 700;
