@@ -1,4 +1,4 @@
-import type { PushChannel, PushMessage, PushToken } from '@centilitre/mobile/src/services/push';
+import type { PushChannel, PushMessage } from '@centilitre/mobile/src/services/push';
 
 import { answerPrompt, type FakePermission } from './fakePermission';
 import { createListenerSet } from './listenerSet';
@@ -7,6 +7,7 @@ export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export interface FakePush extends PushChannel {
   permission: FakePermission;
+  pushToken: string;
   isRegistered: boolean;
   /** A tap emitted before the app listens is delivered when it does, as on a cold start. */
   emitMessage: (message: PushMessage) => void;
@@ -17,18 +18,19 @@ export function createFakePush(
   permission: FakePermission = { state: 'askable', promptAnswer: 'granted' },
 ): FakePush {
   const messageListeners = createListenerSet<PushMessage>();
-  const tokenListeners = createListenerSet<PushToken>();
-  let token: PushToken = { pushToken: FAKE_PUSH_TOKEN, platform: 'android' };
+  const tokenListeners = createListenerSet<string>();
   let launchMessage: PushMessage | null = null;
 
   const fake: FakePush = {
     permission,
+    pushToken: FAKE_PUSH_TOKEN,
     isRegistered: false,
     getPermission: async () => permission.state,
     requestPermission: async () => answerPrompt(permission),
     async getToken() {
       fake.isRegistered = true;
-      return token;
+      tokenListeners.emit(fake.pushToken);
+      return { pushToken: fake.pushToken, platform: 'android' };
     },
     onTokenChange: tokenListeners.add,
     onMessage(listener) {
@@ -44,8 +46,8 @@ export function createFakePush(
       else messageListeners.emit(message);
     },
     rotateToken(pushToken) {
-      token = { ...token, pushToken };
-      tokenListeners.emit(token);
+      fake.pushToken = pushToken;
+      tokenListeners.emit(pushToken);
     },
   };
   return fake;

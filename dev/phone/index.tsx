@@ -3,7 +3,14 @@ import { createNativeServices } from '@centilitre/mobile/src/services/nativeServ
 import { registerRootComponent } from 'expo';
 
 import { createFakePush } from '../fakePush';
+import { PushForwarding } from '../preview/pushForwarding';
 
-const services = { ...createNativeServices(), push: createFakePush() };
+// The fake has no system prompt, and would forget its answer at each reload.
+const push = createFakePush({ state: 'granted', promptAnswer: 'granted' });
+const services = { ...createNativeServices(), push };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <PushForwarding relayUrl={services.config.relayUrl} push={push}>
+    <App services={services} />
+  </PushForwarding>
+));

@@ -15,10 +15,10 @@ export interface PushChannel {
   requestPermission: () => Promise<PermissionState>;
   /** Does not check the permission. */
   getToken: () => Promise<PushToken>;
-  /** Returns a function that removes the listener. */
-  onTokenChange: (listener: (token: PushToken) => void) => () => void;
+  /** Fires on rotation and after each `getToken`. Returns a function that removes the listener. */
+  onTokenChange: (listener: (pushToken: string) => void) => () => void;
   /** Also delivers the tap that launched the app. Returns a function that removes the listener. */
   onMessage: (listener: (message: PushMessage) => void) => () => void;
-  /** Invalidates the token with Apple or Google. */
+  /** Clears the delivered notifications, and invalidates the token with Apple or Google. */
   unregister: () => Promise<void>;
 }

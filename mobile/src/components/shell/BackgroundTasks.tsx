@@ -2,7 +2,9 @@ import { MINUTE_MS, SECOND_MS } from '@centilitre/domain';
 import { useEffect } from 'react';
 
 import { useConnectivityEffect } from '../../hooks/useConnectivityEffect';
+import { useDeletionQueue } from '../../hooks/useDataDeletion';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useSubscriptionSync } from '../../hooks/useSubscriptionSync';
 import { i18n } from '../../i18n/i18n';
 import { writeFailureStore } from '../../runtime/defineStore';
 import { useStoreState } from '../../runtime/RuntimeProvider';
@@ -27,6 +29,8 @@ export function BackgroundTasks(): null {
   useForegroundEffect(refreshPosition, POSITION_INTERVAL_MS);
   useForegroundEffect(syncSnapshotIfDue, SYNC_CHECK_INTERVAL_MS);
   useConnectivityEffect(syncSnapshot);
+  useDeletionQueue();
+  useSubscriptionSync();
   useWriteFailureToast();
   return null;
 }

@@ -74,12 +74,13 @@ export function createExpoPushChannel(): PushChannel {
       );
     },
     onTokenChange(listener) {
-      const subscription = Notifications.addPushTokenListener(
-        (token) => void toPushToken(token).then(listener),
-      );
+      const subscription = Notifications.addPushTokenListener(({ data }) => listener(String(data)));
       return () => subscription.remove();
     },
     onMessage: subscribeToMessages,
-    unregister: () => Notifications.unregisterForNotificationsAsync(),
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      await withTimeout(Notifications.unregisterForNotificationsAsync(), TOKEN_TIMEOUT_MS);
+    },
   };
 }
