@@ -6,6 +6,7 @@ import { expoConnectivity } from './adapters/expoConnectivity';
 import { expoLocation } from './adapters/expoLocation';
 import { createExpoPushChannel } from './adapters/expoPushChannel';
 import { nativeLinks } from './adapters/nativeLinks';
+import { nativeMap } from './adapters/nativeMap';
 import type { Services } from './types';
 
 export function createNativeServices(): Services {
@@ -15,6 +16,7 @@ export function createNativeServices(): Services {
     connectivity: expoConnectivity,
     links: nativeLinks,
     location: expoLocation,
+    map: nativeMap,
     push: createExpoPushChannel(),
     relay: createRelayClient(config.relayUrl),
     storage: AsyncStorage,

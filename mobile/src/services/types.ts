@@ -3,6 +3,7 @@ import type { AppConfig } from '../config/appConfig';
 import type { ConnectivityService } from './connectivity';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
+import type { MapService } from './map';
 import type { PushChannel } from './push';
 import type { StorageService } from './storage';
 
@@ -12,6 +13,7 @@ export interface Services {
   connectivity: ConnectivityService;
   links: LinkService;
   location: LocationService;
+  map: MapService;
   push: PushChannel;
   relay: RelayClient;
   storage: StorageService;

@@ -1,6 +1,7 @@
 import { createFakeConnectivity } from '../../../dev/fakeConnectivity';
 import { createFakeLinks } from '../../../dev/fakeLinks';
 import { createFakeLocation } from '../../../dev/fakeLocation';
+import { createFakeMap } from '../../../dev/fakeMap';
 import { createFakePush } from '../../../dev/fakePush';
 import { createFakeRelay } from '../../../dev/fakeRelay';
 import { createFakeStorage } from '../../../dev/fakeStorage';
@@ -23,6 +24,7 @@ export function createFakeServices({
     connectivity,
     links: createFakeLinks(),
     location: createFakeLocation({ state: 'granted', promptAnswer: 'granted' }, RENNES),
+    map: createFakeMap(),
     push: createFakePush(),
     relay: createFakeRelay(connectivity),
     storage: createFakeStorage(),
