@@ -13,7 +13,7 @@ import { createServer } from './http/createServer';
 import { registerHealthRoute } from './http/healthRoute';
 import { createPoller } from './polling/poller';
 import type { PollResult } from './polling/pollResult';
-import { startSchedule, type Schedule } from './polling/schedule';
+import { runSchedule } from './polling/schedule';
 import { createPushDelivery } from './push/pushDelivery';
 import type { PushSender } from './push/pushSender';
 import { registerReportRoutes } from './reports/reportRoutes';
@@ -83,8 +83,8 @@ export async function createRelay({
   });
 
   const stopController = new AbortController();
-  let watcher: Promise<void> | undefined;
-  let schedule: Schedule | undefined;
+  const { signal } = stopController;
+  const backgroundTasks: Promise<void>[] = [];
 
   return {
     server,
@@ -96,17 +96,18 @@ export async function createRelay({
     async start() {
       const address = await server.listen({ host: config.host, port: config.port });
       logger.info({ address }, 'relay listening');
-      watcher = watchSnapshot(snapshotCache, logger, stopController.signal);
       await pushDelivery.start();
+      if (signal.aborted) return;
+      backgroundTasks.push(watchSnapshot(snapshotCache, logger, signal));
       if (config.isPollingEnabled) {
-        schedule = await startSchedule({ database, poller, clock, logger });
+        backgroundTasks.push(runSchedule({ database, poller, clock, logger }, signal));
       }
     },
 
     async stop() {
-      if (stopController.signal.aborted) return;
+      if (signal.aborted) return;
       stopController.abort();
-      await Promise.all([server.close(), schedule?.stop(), watcher]);
+      await Promise.all([server.close(), ...backgroundTasks]);
       await poller.waitUntilIdle();
       await pushDelivery.stop();
     },

@@ -3,7 +3,7 @@ function splitWords(text: string): string[] {
 }
 
 const PARTICLES = new Set(
-  splitWords('à au aux d de des du en ès et l la le les lès lez par sous sur vers bis ter'),
+  splitWords('à au aux d de des dit du en ès et l la le les lès lez par sous sur vers bis ter'),
 );
 
 const ACRONYMS = new Set(
@@ -18,9 +18,12 @@ const ACCENTED_WORDS = splitWords(`activité activités aérodrome aéroport all
   étienne états eugène félix forêt françois frédéric frère frères fusillés général gérard hôpital
   hôtel île intermarché isère jaurès léon léonard libération liberté maréchal médard méditerranée
   mendès mère orléans périphérique pétrole président pyrénées rené république résistance rhône
-  rivière saône sébastien sèvres supermarché vallée vendée zéro`);
+  rivière saône sébastien sèvres supermarché vallée vendée zéro abbé
+  béziers châteauroux condé dauphiné économie épernay épinal étampes évreux ferté fréjus genève mâcon
+  médoc montélimar napoléon nîmes océan péage péri périgueux sète vallées`);
 
 const WORD_PATTERN = /[\p{L}\d]+/gu;
+const DOTTED_LETTERS_PATTERN = /(?<![\p{L}.])[a-z](\.[a-z])+\.?(?![\p{L}.])/gu;
 /** A road (`rn7`, `d532a`, `a8`), which stays in capitals. */
 const ROAD_PATTERN = /^[a-z]{1,3}\d/;
 
@@ -33,6 +36,11 @@ const ACCENTED_WORDS_BY_KEY = new Map(ACCENTED_WORDS.map((word) => [foldText(wor
 
 export function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+function joinAcronym(dottedLetters: string): string {
+  const letters = dottedLetters.replaceAll('.', '');
+  return ACRONYMS.has(letters) ? letters : dottedLetters;
 }
 
 function formatWord(word: string, precedingText: string, isLastWord: boolean): string {
@@ -52,6 +60,8 @@ export function toFrenchCase(text: string): string {
     .toLowerCase()
     .replace(/ ?['’´`] ?/g, "'")
     .replace(/ ,/g, ',')
+    .replace(DOTTED_LETTERS_PATTERN, joinAcronym)
+    .replace(/(?<=\d)[eè]me\b/g, 'e')
     // Many addresses have a space in place of the apostrophe.
     .replace(/(?<=^|[ -])([dl]) (?=[aeiouyhéèêâîô]\p{L})/gu, "$1'");
 

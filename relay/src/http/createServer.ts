@@ -34,7 +34,8 @@ function toHttpError(error: FastifyError): HttpError {
       error.message,
     );
   }
-  return isDatabaseUnavailable(error)
+  // Only the routes that query the database have a handler timeout.
+  return isDatabaseUnavailable(error) || error.code === 'FST_ERR_HANDLER_TIMEOUT'
     ? new HttpError(
         503,
         'database_unavailable',

@@ -19,7 +19,7 @@ const BRANDS = Object.entries({
   'E.Leclerc': '(e ?)?leclerc',
   Intermarché: 'intermarche',
   Carrefour: 'carrefour(?! (de|du|des|d) )',
-  'Système U': '^u$|(systeme|station|magasins|super|hyper|marche) u|u (express|carburants?)|utile',
+  'Système U': '(systeme|magasins) u|u|utile',
   Auchan: 'auchan',
   Avia: 'avia ?(e?xpress)?',
   Eni: 'eni|enilive|agip',
@@ -47,7 +47,7 @@ const BRANDS = Object.entries({
 const MOUSQUETAIRES_PATTERN = /\bmousquetaires?\b/;
 
 const GENERIC_WORDS_PATTERN =
-  /\b(la|le|les|de|du|stations?|services?|essence|carburants?|relais|supermarches?|hypermarche|centre commercial|c c|groupement|mousquetaires?|independ[ae]nte?|automatique|24h?|7j?)\b/g;
+  /\b(la|le|les|d|de|du|stations?|services?|essence|carburants?|relais|supermarches?|hypermarche|centre commercial|c c|groupement|mousquetaires?|independ[ae]nte?|automatique|24h?|7j?)\b/g;
 
 function toMatchKey(text: string): string {
   return collapseSpaces(foldText(text).replace(/[^a-z\d]/g, ' '));
@@ -87,7 +87,8 @@ function resolveBrand({ brand, name, operator }: OsmTags): string | null {
 /** Merges brand spellings, and drops a name that is generic or only repeats the brand. */
 export function resolveStationLabels(tags: OsmTags): StationLabels {
   const brand = resolveBrand(tags);
-  const candidates = brand === null ? [tags.name, tags.operator] : [tags.name];
+  // The brand tag can name a store format (Super U, Carrefour Market) that `brand` does not.
+  const candidates = [tags.name, brand === null ? tags.operator : tags.brand.replace(/;.*/, '')];
   const name = candidates.find((text) => isDistinctive(text, brand));
   return { brand, name: name === undefined ? null : formatLabel(name) };
 }

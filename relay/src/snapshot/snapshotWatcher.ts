@@ -1,9 +1,8 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { SECOND_MS } from '@centilitre/domain';
 import type { Logger } from 'pino';
 
 import { describeError } from '../describeError';
+import { waitUnlessAborted } from '../timers';
 import type { SnapshotCache } from './snapshotCache';
 
 const REFRESH_INTERVAL_MS = SECOND_MS;
@@ -15,8 +14,7 @@ export async function watchSnapshot(
   signal: AbortSignal,
 ): Promise<void> {
   let isFailing = false;
-  // The timer rejects only when `signal` is aborted.
-  while (await setTimeout(REFRESH_INTERVAL_MS, true, { signal }).catch(() => false)) {
+  while (await waitUnlessAborted(REFRESH_INTERVAL_MS, signal)) {
     try {
       await snapshotCache.refresh();
       if (isFailing) logger.info('snapshot refresh recovered');
