@@ -6,8 +6,9 @@ import { Dimensions, TextInput } from 'react-native';
 export function emulatePhone(fontScale: number): void {
   // Text sizes are in rem, so the root font size acts as the system's text size.
   document.documentElement.style.fontSize = `${fontScale * 100}%`;
-  const getDimensions = Dimensions.get.bind(Dimensions);
-  Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale });
+  const applyFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
+  applyFontScale();
+  Dimensions.addEventListener('change', applyFontScale);
 
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
