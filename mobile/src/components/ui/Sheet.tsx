@@ -32,7 +32,10 @@ interface SheetProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
-  /** Rendered at the app's root: use `router`, not the hooks of the current screen. */
+  /**
+   * Rendered at the app's root, one update late: use `router`, not the hooks of the current screen,
+   * and keep a text field's value in a child component or a store, or its caret will jump.
+   */
   children: ReactNode;
 }
 
@@ -43,7 +46,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - SCREEN_MARGIN;
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const phaseRef = useRef<'hidden' | 'measuring' | 'shown' | 'dismissing'>('hidden');
+  const [dismissalCount, setDismissalCount] = useState(0);
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
   // The library's dynamic sizing leaves a gap under the sheet on Android.
   const snapPoints = useMemo(
@@ -54,24 +58,35 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
-    if (!isOpen) {
-      if (isPresentedRef.current) {
-        Keyboard.dismiss();
-        modalRef.current?.dismiss();
-      }
-      return undefined;
+    if (isOpen && phaseRef.current === 'hidden') {
+      // A sheet presented in the frame in which another is dismissed never appears.
+      const frame = requestAnimationFrame(() => {
+        phaseRef.current = 'measuring';
+        modalRef.current?.present();
+      });
+      return () => cancelAnimationFrame(frame);
     }
-    // A sheet presented in the frame in which another is dismissed never appears.
-    const frame = requestAnimationFrame(() => {
-      isPresentedRef.current = true;
-      modalRef.current?.present();
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [isOpen]);
+    if (!isOpen && (phaseRef.current === 'measuring' || phaseRef.current === 'shown')) {
+      const isMeasuring = phaseRef.current === 'measuring';
+      phaseRef.current = 'dismissing';
+      Keyboard.dismiss();
+      modalRef.current?.dismiss();
+      // Without a layout the library has no position to animate to; a second call unmounts it.
+      if (isMeasuring) modalRef.current?.dismiss();
+    }
+    return undefined;
+  }, [isOpen, dismissalCount]);
+
+  function handleMove(): void {
+    if (phaseRef.current === 'measuring') phaseRef.current = 'shown';
+  }
 
   function handleDismiss(): void {
-    isPresentedRef.current = false;
-    if (isOpen) onClose();
+    const isUserGesture = phaseRef.current === 'shown';
+    phaseRef.current = 'hidden';
+    if (isUserGesture) onClose();
+    // Presents a sheet that was opened again while it was closing.
+    else setDismissalCount((count) => count + 1);
   }
 
   return (
@@ -86,6 +101,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       backdropComponent={DimmedBackdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADII.sheet }}
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+      onAnimate={handleMove}
+      onChange={handleMove}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
