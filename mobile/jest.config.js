@@ -19,6 +19,8 @@ function defineProject(platform) {
     rootDir: __dirname,
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro uses the source too. The CommonJS build's worklets capture all of React Native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
     transform: {
       '\\.m?[jt]sx?$': [
