@@ -10,6 +10,9 @@ import {
   REQUEST_TIMEOUT_MS,
 } from './retryDelays';
 
+type Failure = Omit<apn.ResponseFailure, 'device'>;
+
+const SEND_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
 const SERVER_ERROR_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 /** Reasons with status 400 that correcting `APNS_TOPIC` resolves. */
@@ -44,7 +47,7 @@ function buildNotification(message: PushMessage, topic: string): apn.Notificatio
   });
 }
 
-function classifyFailure({ status, response, error }: apn.ResponseFailure): PushResult {
+function classifyFailure({ status, response, error }: Failure): PushResult {
   const statusCode = Number(status);
   if (!statusCode) {
     const reason = `APNs request failed: ${error?.message}`;
@@ -78,13 +81,16 @@ export function createApnsSender(config: ApnsConfig): PlatformSender {
     sandbox: createProvider(config, 'sandbox'),
   };
 
-  async function postNotification(message: PushMessage): Promise<apn.ResponseFailure | undefined> {
+  async function postNotification(message: PushMessage): Promise<Failure | undefined> {
+    const provider = providers[message.apnsEnvironment];
     const notification = buildNotification(message, config.topic);
-    const { failed } = await providers[message.apnsEnvironment].send(
-      notification,
-      message.pushToken,
-    );
-    return failed[0];
+    // After a 500, the library waits for its session to close, forever if that is already destroyed.
+    let timer: NodeJS.Timeout | undefined;
+    const timeout = new Promise<Failure>((resolve) => {
+      timer = setTimeout(resolve, SEND_TIMEOUT_MS, { error: new Error('session did not close') });
+    });
+    const failure = provider.send(notification, message.pushToken).then(({ failed }) => failed[0]);
+    return Promise.race([failure, timeout]).finally(() => clearTimeout(timer));
   }
 
   return {
@@ -97,9 +103,8 @@ export function createApnsSender(config: ApnsConfig): PlatformSender {
       return failure ? classifyFailure(failure) : { status: 'accepted' };
     },
     async close() {
-      for (const provider of Object.values(providers)) {
-        await new Promise<void>((resolve) => void provider.shutdown(resolve));
-      }
+      // The callback of `shutdown` is unusable: it never runs after a failed connection.
+      await Promise.all(Object.values(providers).map((provider) => provider.shutdown()));
     },
   };
 }

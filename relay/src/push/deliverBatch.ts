@@ -1,5 +1,5 @@
 import { SECOND_MS, toParisTime } from '@centilitre/domain';
-import type { BaseLogger } from 'pino';
+import type { Logger } from 'pino';
 
 import type { Clock } from '../clock';
 import type { Database } from '../database/connection';
@@ -13,7 +13,7 @@ export interface DeliveryDependencies {
   database: Database;
   pushSender: PushSender;
   clock: Clock;
-  logger: Pick<BaseLogger, 'warn' | 'error'>;
+  logger: Logger;
 }
 
 const QUIET_HOURS = { start: '22:00', end: '07:00' };

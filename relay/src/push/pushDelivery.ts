@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { SECOND_MS } from '@centilitre/domain';
-import { Logger, run, type Runner } from 'graphile-worker';
 
+import { runJobQueue } from '../database/jobQueue';
+import { describeError } from '../describeError';
+import { waitUnlessAborted } from '../timers';
 import { deliverBatch, type DeliveryDependencies } from './deliverBatch';
 import { countQueuedPushes, hasDuePushes } from './pushQueue';
 import type { PushPlatform } from './pushSender';
@@ -10,9 +10,9 @@ import type { PushPlatform } from './pushSender';
 /** The graphile-worker task that a poll queues with its pushes. It has no payload. */
 export const DELIVERY_TASK_NAME = 'deliver_pushes';
 
-/** The sweep sends retries, and the pushes of a job that a dead worker holds. */
+/** The sweep sends retries, and the pushes that a killed relay left. */
 const SWEEP_INTERVAL_MS = 2 * SECOND_MS;
-const IDLE_CHECK_INTERVAL_MS = 20;
+const LOCK_CHECK_INTERVAL_MS = 50;
 
 export interface PushDelivery {
   start: () => Promise<void>;
@@ -27,58 +27,60 @@ export function createPushDelivery(dependencies: DeliveryDependencies): PushDeli
   const { database, pushSender, clock, logger } = dependencies;
   // Each platform has its own loop, so that one provider's timeouts never delay the other.
   const activeLoops = new Map<PushPlatform, Promise<void>>();
-  let isStopped = false;
-  let runner: Runner | undefined;
-  let sweepTimer: NodeJS.Timeout | undefined;
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const backgroundTasks: Promise<void>[] = [];
 
   async function runLoop(platform: PushPlatform): Promise<void> {
-    while (!isStopped && (await hasDuePushes(database, platform))) {
+    while (!signal.aborted && (await hasDuePushes(database, platform))) {
       const claimedCount = await deliverBatch(dependencies, platform);
       // The remaining due pushes are locked, typically by another relay that is sending them.
-      if (claimedCount === 0) await sleep(IDLE_CHECK_INTERVAL_MS);
+      if (claimedCount === 0) await waitUnlessAborted(LOCK_CHECK_INTERVAL_MS, signal);
     }
   }
 
-  async function deliverDuePushes(): Promise<void> {
+  function logFailure(error: unknown): void {
+    logger.error(
+      { cause: describeError(error) },
+      'push delivery failed; the next sweep retries it',
+    );
+  }
+
+  function startLoops(): void {
     for (const platform of pushSender.platforms) {
       if (activeLoops.has(platform)) continue;
-      const loop = runLoop(platform).finally(() => activeLoops.delete(platform));
+      const loop = runLoop(platform)
+        .catch(logFailure)
+        .finally(() => activeLoops.delete(platform));
       activeLoops.set(platform, loop);
     }
-    await Promise.all(activeLoops.values());
   }
 
-  function logFailure(error: Error): void {
-    // The other fields of a database error can quote a row, and thus a token.
-    logger.error({ cause: error.message }, 'push delivery failed; the next sweep retries it');
+  async function runSweeps(): Promise<void> {
+    do startLoops();
+    while (await waitUnlessAborted(SWEEP_INTERVAL_MS, signal));
   }
 
   return {
     async start() {
-      runner = await run({
-        pgPool: database.pool,
-        noHandleSignals: true,
-        parsedCronItems: [],
-        taskList: { [DELIVERY_TASK_NAME]: () => deliverDuePushes().catch(logFailure) },
-        logger: new Logger(() => (level, message) => {
-          if (level === 'error') logger.error({ cause: message }, 'push job queue failed');
-        }),
-      });
-      sweepTimer = setInterval(() => deliverDuePushes().catch(logFailure), SWEEP_INTERVAL_MS);
+      if (signal.aborted) return;
+      const taskList = { [DELIVERY_TASK_NAME]: startLoops };
+      backgroundTasks.push(
+        runJobQueue({ database, logger, taskList, cronItems: [] }, signal),
+        runSweeps(),
+      );
     },
 
     async stop() {
-      isStopped = true;
-      clearInterval(sweepTimer);
-      await Promise.allSettled(activeLoops.values());
-      await runner?.stop();
-      runner = undefined;
+      stopController.abort();
+      await Promise.all([...backgroundTasks, ...activeLoops.values()]);
     },
 
     async waitUntilIdle() {
       // An active loop may have read the queue before the caller's pushes were committed.
-      await Promise.allSettled(activeLoops.values());
-      await deliverDuePushes();
+      await Promise.all(activeLoops.values());
+      startLoops();
+      await Promise.all(activeLoops.values());
     },
 
     getBacklogCount: () => countQueuedPushes(database, clock.now()),
