@@ -1,0 +1,45 @@
+import { toRequestFailure, type RequestFailure } from '../api/relayError';
+import { defineStore } from '../runtime/defineStore';
+import type { Runtime } from '../runtime/runtime';
+import { snapshotStore } from '../store/snapshotStore';
+
+/** A request for the data of one screen, which `run` saves to its own store. */
+export interface ScreenDownload {
+  key: string;
+  run: (runtime: Runtime) => Promise<void>;
+}
+
+interface DownloadState {
+  isLoading: boolean;
+  /** The outcome of the last finished attempt. */
+  failure: RequestFailure | null;
+  /** The snapshot that was current when the attempt started. */
+  snapshotVersion: string | undefined;
+}
+
+export const screenDownloadsStore = defineStore<Partial<Record<string, DownloadState>>>({});
+
+function getSnapshotVersion(runtime: Runtime): string | undefined {
+  return runtime.get(snapshotStore).getState().snapshot?.version;
+}
+
+/** Never rejects: a failure goes to the store. Does nothing while the same download is running. */
+export async function runDownload(runtime: Runtime, { key, run }: ScreenDownload): Promise<void> {
+  const store = runtime.get(screenDownloadsStore);
+  const previousState = store.getState()[key];
+  if (previousState?.isLoading) return;
+
+  const snapshotVersion = getSnapshotVersion(runtime);
+  const previousFailure = previousState?.failure ?? null;
+  store.setState({ [key]: { isLoading: true, failure: previousFailure, snapshotVersion } });
+  const failure = await run(runtime).then(() => null, toRequestFailure);
+  store.setState({ [key]: { isLoading: false, failure, snapshotVersion } });
+}
+
+/** History and averages change only when the relay polls, which also makes a new snapshot. */
+export async function runDownloadIfDue(runtime: Runtime, download: ScreenDownload): Promise<void> {
+  const state = runtime.get(screenDownloadsStore).getState()[download.key];
+  const isCurrent =
+    state?.failure === null && state.snapshotVersion === getSnapshotVersion(runtime);
+  if (!isCurrent) await runDownload(runtime, download);
+}
