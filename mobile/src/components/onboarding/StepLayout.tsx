@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, useIsLargeText } from '../../theme/layout';
+import { DeletionPendingBanner } from '../settings/DeletionPendingBanner';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
@@ -41,6 +42,7 @@ export function StepLayout({
   return (
     <Screen>
       <ScrollView contentContainerClassName="grow px-5 py-4">
+        <DeletionPendingBanner className="mb-4" />
         <View className="max-h-8 grow" />
         <View className="mb-6 size-16 items-center justify-center rounded-card bg-accent">
           <Icon icon={icon} size={30} color="onAccent" isFilled={isIconFilled} />
