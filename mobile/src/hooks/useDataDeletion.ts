@@ -21,7 +21,12 @@ export function useDeleteMyData(): () => Promise<void> {
       await eraseStorage([installStore.storageKey]);
     } catch {
       showToast({ message: i18n.t('alerts.deletion.failed'), tone: 'danger' });
+      return;
     }
+    // Last, because a map that is still mounted would fill the cache again.
+    await runtime.services.map.clearCache().catch(() => {
+      showToast({ message: i18n.t('alerts.deletion.mapCacheFailed'), tone: 'danger' });
+    });
   };
 }
 

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useConnectivityEffect } from '../../hooks/useConnectivityEffect';
 import { useDeletionQueue } from '../../hooks/useDataDeletion';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useReportQueue } from '../../hooks/useReportQueue';
 import { useSubscriptionSync } from '../../hooks/useSubscriptionSync';
 import { i18n } from '../../i18n/i18n';
 import { writeFailureStore } from '../../runtime/defineStore';
@@ -31,6 +32,7 @@ export function BackgroundTasks(): null {
   useConnectivityEffect(syncSnapshot);
   useDeletionQueue();
   useSubscriptionSync();
+  useReportQueue();
   useWriteFailureToast();
   return null;
 }

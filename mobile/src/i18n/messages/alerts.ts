@@ -28,7 +28,7 @@ export const alertsMessages = defineMessages({
       action: 'Voir mes favoris',
     },
     delistedMessage: 'Aucune alerte ne sera envoyée tant qu’elle ne les publie pas de nouveau.',
-    closedMessage: 'Les alertes reprendront à sa réouverture.',
+    closedMessage: 'Aucune alerte n’est envoyée tant qu’elle est fermée.',
     summary: {
       none: 'Aucune alerte',
       paused: 'Alertes en pause',
@@ -74,10 +74,12 @@ export const alertsMessages = defineMessages({
       offlineMessage: 'Vos changements prendront effet dès le retour de la connexion.',
       unavailableMessage: 'Vos changements n’ont pas pu être transmis. Nouvel essai automatique.',
       saving: 'Enregistrement…',
-      active: 'Alertes actives',
+      active: 'Actives',
     },
     deletion: {
       failed: 'Vos données n’ont pas toutes pu être supprimées. Réessayez depuis les réglages.',
+      mapCacheFailed:
+        'Vos données sont supprimées, mais le cache de la carte n’a pas pu être vidé.',
     },
   },
   en: {
@@ -107,7 +109,7 @@ export const alertsMessages = defineMessages({
       action: 'See my favorites',
     },
     delistedMessage: 'No alert will be sent until it publishes them again.',
-    closedMessage: 'Alerts will resume when it reopens.',
+    closedMessage: 'No alert is sent while it is closed.',
     summary: {
       none: 'No alerts',
       paused: 'Alerts paused',
@@ -152,10 +154,11 @@ export const alertsMessages = defineMessages({
       offlineMessage: 'Your changes will take effect as soon as you are back online.',
       unavailableMessage: 'Your changes could not be sent. They will be retried automatically.',
       saving: 'Saving…',
-      active: 'Alerts active',
+      active: 'Active',
     },
     deletion: {
       failed: 'Not all your data could be deleted. Try again from Settings.',
+      mapCacheFailed: 'Your data is deleted, but the map’s cache could not be cleared.',
     },
   },
 });

@@ -25,7 +25,6 @@ export const favoritesMessages = defineMessages({
     position: 'Position {{position}} sur {{total}}',
     save: 'Enregistrer',
     label: {
-      title: 'Modifier le favori',
       field: 'Nom (facultatif)',
       placeholder: 'Maison, Travail, Vacances…',
       hint: '{{length}}/{{max}} caractères',
@@ -36,7 +35,9 @@ export const favoritesMessages = defineMessages({
       spokenDecrease: 'en baisse de {{amount}} euro depuis hier',
       spokenIncrease: 'en hausse de {{amount}} euro depuis hier',
       notSold: 'Non vendu',
-      longShortage: 'Indisponible',
+      longShortage: 'Indisponible {{since}}',
+      stale: 'Prix peut-être dépassé',
+      outlier: 'Prix à vérifier',
     },
     delisted: {
       title: 'Cette station ne publie plus ses prix',
@@ -70,7 +71,6 @@ export const favoritesMessages = defineMessages({
     position: 'Position {{position}} of {{total}}',
     save: 'Save',
     label: {
-      title: 'Edit favorite',
       field: 'Label (optional)',
       placeholder: 'Home, Work, Holiday…',
       hint: '{{length}}/{{max}} characters',
@@ -81,7 +81,9 @@ export const favoritesMessages = defineMessages({
       spokenDecrease: 'down {{amount}} euros since yesterday',
       spokenIncrease: 'up {{amount}} euros since yesterday',
       notSold: 'Not sold',
-      longShortage: 'Unavailable',
+      longShortage: 'Unavailable {{since}}',
+      stale: 'Price may be outdated',
+      outlier: 'Price to be checked',
     },
     delisted: {
       title: 'This station no longer publishes prices',
