@@ -13,8 +13,8 @@ interface ExpoOptions {
 }
 
 export interface ExpoProcess {
-  /** Resolves with the exit code, or null after a signal. */
-  exit: Promise<number | null>;
+  /** Resolves with the exit code, or the name of the signal that ended Expo. */
+  exit: Promise<number | string>;
   /** Resolves with false when Expo exits before it answers. */
   waitUntilReady: () => Promise<boolean>;
   stop: () => Promise<void>;
@@ -39,7 +39,9 @@ export function startExpo({
       ...environment,
     },
   });
-  const exit = once(child, 'exit').then(([exitCode]) => exitCode as number | null);
+  const exit = once(child, 'exit').then(
+    ([exitCode, signal]) => (exitCode ?? signal) as number | string,
+  );
   // Expo must not outlive a launcher that crashes.
   process.once('exit', () => child.kill());
 

@@ -61,7 +61,7 @@ async function runLauncher(target: LaunchTarget): Promise<void> {
       console.log(`\nDev server: ${relayUrl}\n${label} http://${publicHost}:${expoPort}\n`);
     }
     const exitCode = await Promise.race([stopSignal.then(() => 0), expo.exit]);
-    if (exitCode !== 0) throw new Error(`Expo stopped with exit code ${exitCode}`);
+    if (exitCode !== 0) throw new Error(`Expo stopped unexpectedly (${exitCode})`);
   } finally {
     await Promise.all([expo.stop(), devServer.stop()]);
   }

@@ -37,10 +37,9 @@ export async function readFreePort(
 
 /** Starts the dev server that the environment and `.env` describe. */
 export async function startFromEnvironment(host: string): Promise<DevServer> {
-  const { DEV_FEED, DEV_NAMES, FEED_BASE_URL, LOG_LEVEL, INIT_CWD } = process.env;
   // npm runs scripts from the repository root, and names the user's directory in INIT_CWD.
-  const baseDirectory = INIT_CWD ?? process.cwd();
-  const feed = parseFeedMode(DEV_FEED, baseDirectory);
+  const baseDirectory = process.env.INIT_CWD ?? process.cwd();
+  const feed = parseFeedMode(process.env.DEV_FEED, baseDirectory);
   // The port comes first: a second start must not rewrite the database of a running server.
   const port = await readFreePort('PORT', DEFAULT_PORT, host);
   const databaseUrl = await selectDatabase(feed, port);
@@ -52,9 +51,9 @@ export async function startFromEnvironment(host: string): Promise<DevServer> {
     feed,
     host,
     port,
-    logger: pino({ level: LOG_LEVEL || 'warn', base: null }),
-    namesPath: DEV_NAMES && path.resolve(baseDirectory, DEV_NAMES),
-    feedBaseUrl: FEED_BASE_URL,
+    logger: pino({ level: process.env.LOG_LEVEL || 'warn', base: null }),
+    namesPath: process.env.DEV_NAMES && path.resolve(baseDirectory, process.env.DEV_NAMES),
+    feedBaseUrl: process.env.FEED_BASE_URL,
   });
 }
 
