@@ -1,7 +1,7 @@
 import type { Database } from '@centilitre/relay/database/connection';
 import { sql } from 'kysely';
 
-export type StationOrigin = 'generated' | 'real';
+type StationOrigin = 'generated' | 'real';
 
 async function hasTable(database: Database, tableName: string): Promise<boolean> {
   const { rows } = await sql`select where to_regclass(${tableName}) is not null`.execute(

@@ -37,7 +37,7 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   await executeOnServer(sql`drop database if exists ${sql.id(databaseName)}`);
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

@@ -14,9 +14,9 @@ import {
 import { buildPriceElement, buildShortageElement, zipFeedXml } from './feedFile';
 
 /** Returns the feed's XML as of `now`. */
-export type XmlBuilder = (now: number) => string;
+type XmlBuilder = (now: number) => string;
 
-export interface FakeFeedOptions {
+interface FakeFeedOptions {
   clock: Clock;
   buildPricesXml?: XmlBuilder;
   buildDailyXml?: XmlBuilder;

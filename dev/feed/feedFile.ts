@@ -58,7 +58,7 @@ export interface FeedStation {
  * `daily` and `annual` files carry closures and write timestamps with a `T`. An `annual` file
  * lists one price per update, and an empty element for a station without prices or closures.
  */
-export type FeedVariant = 'instant' | 'daily' | 'annual';
+type FeedVariant = 'instant' | 'daily' | 'annual';
 
 export const FEED_FUELS: Record<FuelCode, { id: number; name: string }> = {
   diesel: { id: 1, name: 'Gazole' },

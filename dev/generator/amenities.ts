@@ -65,7 +65,7 @@ const drawWeek = createWeightedSampler([
   { weight: 6, days: buildWeek(buildOpenDay('06.00-00.00')) },
 ]);
 
-export interface Amenities {
+interface Amenities {
   hours: FeedHours | undefined;
   services: string[];
 }

@@ -17,7 +17,7 @@ import {
   type StationProfile,
 } from './stationProfiles';
 
-export type GeneratedStation = FeedStation & Coordinates & StationLabel;
+type GeneratedStation = FeedStation & Coordinates & StationLabel;
 
 const OUTLIER_DIESEL_PRICE = 0.745;
 

@@ -17,7 +17,7 @@ export interface PriceSchedule {
   shortageProbability: number;
 }
 
-export interface PriceUpdate {
+interface PriceUpdate {
   updatedAt: number;
   /** Null when the update declares a shortage. */
   priceMilli: number | null;

@@ -12,7 +12,7 @@ interface ExpoOptions {
   environment: Record<string, string>;
 }
 
-export interface ExpoProcess {
+interface ExpoProcess {
   /** Resolves with the exit code, or the name of the signal that ended Expo. */
   exit: Promise<number | string>;
   /** Resolves with false when Expo exits before it answers. */
