@@ -1,7 +1,8 @@
 import type { Coordinates } from '../model';
 import { toParisDate } from '../time/parisTime';
 import { isClosedIndefinitely } from './closures';
-import { computeDistanceKm, KM_PER_LATITUDE_DEGREE } from './distance';
+import { computeDistanceKm } from './distance';
+import { isWithinRadius } from './nearest';
 import type { Offer } from './offers';
 
 export const RADIUS_OPTIONS_KM = [5, 10, 20, 50] as const;
@@ -48,7 +49,9 @@ function compareByPrice(first: NearbyOffer, second: NearbyOffer): number {
 }
 
 export function addDistance(offer: Offer, center: Coordinates): NearbyOffer {
-  return { ...offer, distanceKm: computeDistanceKm(center, offer.station) };
+  // Naming the fields is several times faster than a spread in an interpreter.
+  const { station, status, fuelPrice, priceMilli } = offer;
+  return { station, status, fuelPrice, priceMilli, distanceKm: computeDistanceKm(center, station) };
 }
 
 export function listNearbyOffers(
@@ -56,12 +59,9 @@ export function listNearbyOffers(
   center: Coordinates,
   radiusKm: number,
 ): NearbyOffer[] {
-  // The latitude band excludes most of the country without trigonometry.
-  const maxLatitudeDifference = radiusKm / KM_PER_LATITUDE_DEGREE;
   return offers
-    .filter((offer) => Math.abs(offer.station.lat - center.lat) <= maxLatitudeDifference)
-    .map((offer) => addDistance(offer, center))
-    .filter((offer) => offer.distanceKm <= radiusKm);
+    .filter((offer) => isWithinRadius(offer.station, center, radiusKm))
+    .map((offer) => addDistance(offer, center));
 }
 
 /** Returns the cheapest eligible offer. Ties go to the nearer station, then to the lower id. */
@@ -88,4 +88,10 @@ export function compareOffers(offers: readonly Offer[], query: ComparisonQuery):
     outOfStock: nearbyOffers.filter((offer) => offer.status === 'outOfStock'),
     closed: nearbyOffers.filter((offer) => offer.status === 'closed'),
   };
+}
+
+/** Lists the offers of every section. */
+export function listComparedOffers(comparison: Comparison): NearbyOffer[] {
+  const { cheapest, ranked, outdated, outOfStock, closed } = comparison;
+  return (cheapest ? [cheapest] : []).concat(ranked, outdated, outOfStock, closed);
 }

@@ -21,3 +21,11 @@ export function findNearest<Item>(
   }
   return nearest;
 }
+
+export function isWithinRadius(point: Coordinates, center: Coordinates, radiusKm: number): boolean {
+  // The latitude band excludes most of the country without trigonometry.
+  return (
+    Math.abs(point.lat - center.lat) * KM_PER_LATITUDE_DEGREE <= radiusKm &&
+    computeDistanceKm(center, point) <= radiusKm
+  );
+}

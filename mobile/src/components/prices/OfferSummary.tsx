@@ -2,13 +2,14 @@ import { getStationTitle, toEuros, type Offer } from '@centilitre/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAreFuelsCombined } from '../../hooks/useOffers';
 import { useNow } from '../../store/clockStore';
 import { useIsLargeText } from '../../theme/layout';
 import type { ColorRole } from '../../theme/tokens';
+import type { Formatter } from '../../utils/formatter';
 import { openStation } from '../../utils/navigation';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -22,6 +23,9 @@ export const TIER_COLORS = {
   high: 'danger',
 } satisfies Record<string, ColorRole>;
 
+/** On a narrower screen, the large price would leave no room for the station's name. */
+const MIN_FEATURED_PRICE_WIDTH = 370;
+
 interface OfferSummaryProps {
   offer: Offer;
   distanceKm: number | null;
@@ -32,6 +36,47 @@ interface OfferSummaryProps {
   /** The large price, for the one station that a card presents. */
   isFeatured?: boolean;
   isFavorite?: boolean;
+}
+
+interface OfferPriceProps {
+  offer: Offer;
+  color?: ColorRole;
+  isFeatured: boolean;
+}
+
+/** The price, or the badge that says why there is none. */
+function OfferPrice({ offer, color, isFeatured }: OfferPriceProps): ReactElement {
+  const { t } = useTranslation();
+  const hasRoom = useWindowDimensions().width >= MIN_FEATURED_PRICE_WIDTH;
+  const { status, priceMilli } = offer;
+
+  if (status === 'closed') return <Badge label={t('common.status.closed')} />;
+  if (priceMilli === null) return <Badge label={t('common.status.outOfStock')} tone="warning" />;
+  const featuredVariant = hasRoom ? 'title' : 'heading';
+  return (
+    <PriceText
+      euros={toEuros(priceMilli)}
+      variant={isFeatured ? featuredVariant : 'price'}
+      color={status === 'eligible' ? color : 'textSecondary'}
+      hasUnit={isFeatured && hasRoom}
+    />
+  );
+}
+
+function describePriceTime(
+  { status, fuelPrice }: Offer,
+  formatter: Formatter,
+  now: number,
+): string | null {
+  if (status === 'closed' || !fuelPrice) return null;
+  if (fuelPrice.outOfStockSince !== null) {
+    return formatter.formatInstant('since', fuelPrice.outOfStockSince, now);
+  }
+  return fuelPrice.updatedAt === null ? null : formatter.formatAge(fuelPrice.updatedAt, now);
+}
+
+function joinParts(parts: (string | false | null)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
 }
 
 /** A station and its price, as a row or in a card. Opens Station Detail. */
@@ -50,31 +95,30 @@ export function OfferSummary({
   const { station, status, fuelPrice, priceMilli } = offer;
 
   const title = getStationTitle(station);
-  const address = title === station.address ? station.city : `${station.address}, ${station.city}`;
+  // The town comes first, so that truncation costs the end of the street.
+  const address = joinParts([station.city, title !== station.address && station.address]);
   const distance = distanceKm === null ? null : formatter.formatDistance(distanceKm);
   const opening = formatter.formatOpening(station, now);
   const fuelName = useAreFuelsCombined() && fuelPrice ? formatter.formatFuel(fuelPrice.fuel) : null;
   const statusLabel = status === 'eligible' ? null : t(`common.status.${status}`);
-  const price = priceMilli === null || status === 'closed' ? null : toEuros(priceMilli);
+  const isPriceDoubtful = status === 'stale' || status === 'outlier';
+  const time = describePriceTime(offer, formatter, now);
+  const note = joinParts([fuelName, (status === 'eligible' && priceNote) || time]);
+  const caption = joinParts([note, isPriceDoubtful && statusLabel], '\n');
 
-  function describeTime(): string | null {
-    if (status === 'closed' || !fuelPrice) return null;
-    if (fuelPrice.outOfStockSince !== null) {
-      return formatter.formatInstant('since', fuelPrice.outOfStockSince, now);
-    }
-    return fuelPrice.updatedAt === null ? null : formatter.formatAge(fuelPrice.updatedAt, now);
-  }
-  const note = (status === 'eligible' && priceNote) || describeTime();
   const spokenPrice =
-    price !== null && t('common.spokenPrice', { price: formatter.formatPrice(price) });
+    priceMilli !== null &&
+    status !== 'closed' &&
+    t('common.spokenPrice', { price: formatter.formatPrice(toEuros(priceMilli)) });
   const spokenParts = [title, fuelName, spokenPrice, statusLabel, distance, opening, address];
+  const addressLineCount = isFeatured ? 2 : 1;
 
   return (
     <Pressable
       role="button"
-      aria-label={[...spokenParts, isFavorite && t('common.favorite')].filter(Boolean).join(', ')}
+      aria-label={joinParts([...spokenParts, isFavorite && t('common.favorite')], ', ')}
       onPress={() => openStation(station.id, fuelPrice?.fuel)}
-      className={`min-h-11 gap-x-3 gap-y-1 active:opacity-70 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
+      className={`min-h-11 gap-x-2 gap-y-1 active:opacity-70 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
     >
       <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
         <BrandMonogram brand={station.brand} />
@@ -92,32 +136,30 @@ export function OfferSummary({
           <AppText
             variant="caption"
             color="textSecondary"
-            numberOfLines={isLargeText ? undefined : 1}
+            numberOfLines={isLargeText ? undefined : addressLineCount}
           >
             {address}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {[distance, opening].filter(Boolean).join(' · ')}
+            {joinParts([distance, opening])}
           </AppText>
         </View>
       </View>
-      <View className={isLargeText ? 'items-start' : 'items-end'}>
-        {price === null ? (
-          <Badge label={statusLabel ?? ''} tone={status === 'outOfStock' ? 'warning' : 'neutral'} />
-        ) : (
-          <PriceText
-            euros={price}
-            variant={isFeatured ? 'title' : 'price'}
-            color={status === 'eligible' ? priceColor : 'textSecondary'}
-            hasUnit={isFeatured}
-          />
-        )}
-        <AppText variant="caption" color="textSecondary">
-          {[fuelName, note].filter(Boolean).join(' · ')}
-        </AppText>
-        {price !== null && statusLabel !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {statusLabel}
+      <View
+        className={
+          isLargeText
+            ? 'flex-row flex-wrap items-baseline gap-x-2'
+            : 'max-w-[42%] items-end gap-0.5'
+        }
+      >
+        <OfferPrice offer={offer} color={priceColor} isFeatured={isFeatured} />
+        {caption !== '' && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            className={isLargeText ? '' : 'text-right'}
+          >
+            {caption}
           </AppText>
         )}
       </View>

@@ -1,0 +1,37 @@
+import type { Station } from '../model';
+import { normalizeTexts } from './normalize';
+
+/** The signs that a network trades under, beside its own name. */
+const BRAND_SIGNS: Record<string, string> = { 'Système U': 'Super U, Hyper U, SuperU, HyperU' };
+
+/** All texts are normalized. */
+export interface StationEntry {
+  station: Station;
+  /** The brand, name, town, postcode and address, in that order. */
+  text: string;
+  /** The index in `text` of the space before the address. */
+  addressOffset: number;
+}
+
+/** Adds the spellings `ELeclerc` and `Total Energies` to `E.Leclerc` and `TotalEnergies`. */
+function listBrandSpellings(brand: string): string {
+  const joined = brand.replace(/[. ]/g, '');
+  const separated = brand.replace(/([a-z])([A-Z])/g, '$1 $2');
+  return [...new Set([brand, joined, separated, BRAND_SIGNS[brand] ?? ''])].join(' ');
+}
+
+function normalizeBrands(stations: readonly Station[]): Map<string, string> {
+  const brands = [...new Set(stations.map((station) => station.brand ?? ''))];
+  const texts = normalizeTexts(brands.map(listBrandSpellings));
+  return new Map(brands.map((brand, index) => [brand, texts[index]!]));
+}
+
+export function buildStationIndex(stations: readonly Station[]): StationEntry[] {
+  const brandTexts = normalizeBrands(stations);
+  const placeTexts = normalizeTexts(stations.map(({ name, city }) => `${name ?? ''} ${city}`));
+  const addressTexts = normalizeTexts(stations.map((station) => station.address));
+  return stations.map((station, index) => {
+    const identity = `${brandTexts.get(station.brand ?? '')}${placeTexts[index]}${station.postcode} `;
+    return { station, text: identity + addressTexts[index], addressOffset: identity.length };
+  });
+}
