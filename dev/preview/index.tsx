@@ -9,9 +9,11 @@ import { registerRootComponent } from 'expo';
 import { createFakeLinks } from '../fakeLinks';
 import { createFakeLocation } from '../fakeLocation';
 import { createFakePush } from '../fakePush';
+import { browserMap } from './browserMap';
 import { createBrowserStorage } from './browserStorage';
 import { emulatePhone } from './phoneEmulation';
 import { loadPreviewSettings, savePreviewSettings } from './previewSettings';
+import { PushForwarding } from './pushForwarding';
 
 const settings = loadPreviewSettings();
 const { promptAnswer, gps, lat, lon } = settings;
@@ -30,6 +32,7 @@ const services = {
     { state: settings.locationPermission, promptAnswer },
     gps === 'noFix' ? null : { lat, lon },
   ),
+  map: browserMap,
   push: createFakePush({ state: settings.pushPermission, promptAnswer }),
   relay: createRelayClient(config.relayUrl),
   storage: createBrowserStorage(),
@@ -49,4 +52,8 @@ addEventListener('pagehide', () =>
 Object.assign(globalThis, { previewServices: services });
 
 emulatePhone(settings.fontScale);
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <PushForwarding relayUrl={config.relayUrl} push={services.push}>
+    <App services={services} />
+  </PushForwarding>
+));

@@ -1,10 +1,10 @@
 import { FRANCE_BOUNDS, isInBounds } from '@centilitre/domain';
-import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
+import { openCenterPicker } from '../components/search/centerActions';
 import { useRuntime } from '../runtime/RuntimeProvider';
 import { requestPosition, useLocationStatus, usePosition } from '../store/locationStore';
 import { useSystemLinks } from './useSystemLinks';
@@ -37,7 +37,7 @@ export function useLocationHint(): LocationHint | null {
     unavailable: { label: t('common.retry'), onPress: locate },
     outsideFrance: {
       label: t('map.location.pickCenter'),
-      onPress: () => router.navigate('/pick-center'),
+      onPress: openCenterPicker,
     },
   };
   return {

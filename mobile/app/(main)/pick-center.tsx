@@ -1,0 +1,1 @@
+export { PickCenterScreen as default } from '../../src/components/map/PickCenterScreen';
