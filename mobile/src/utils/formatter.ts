@@ -49,8 +49,10 @@ export interface Formatter {
 }
 
 export function createFormatter(t: TFunction, locale: Locale): Formatter {
-  const formatDatePattern: Formatter['formatDatePattern'] = (date, pattern) =>
-    dayjs(date).locale(locale).format(pattern);
+  const formatDatePattern: Formatter['formatDatePattern'] = (date, pattern) => {
+    const text = dayjs(date).locale(locale).format(pattern);
+    return locale === 'fr' && pattern.startsWith('D ') ? text.replace(/^1 /, '1er ') : text;
+  };
 
   const formatDate: Formatter['formatDate'] = (date, now) => {
     const isCurrentYear = date.slice(0, 4) === toParisDate(now).slice(0, 4);

@@ -91,6 +91,7 @@ describe('French formatting', () => {
     [0, 'de 14:20'],
     [1, 'd’hier, 14:20'],
     [2, 'du 12 oct., 14:20'],
+    [13, 'du 1er oct., 14:20'],
     [365, 'du 14 oct. 2025, 14:20'],
   ])('an instant %i days ago reads "%s"', (dayCount, expectedText) => {
     expect(formatter.formatInstant('from', FIXTURE_NOW - dayCount * DAY_MS, FIXTURE_NOW)).toBe(
