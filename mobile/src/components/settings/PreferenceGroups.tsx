@@ -1,6 +1,6 @@
 import { FUEL_CODES } from '@centilitre/domain';
 import Bell from 'lucide-react-native/icons/bell';
-import Combine from 'lucide-react-native/icons/combine';
+import Blend from 'lucide-react-native/icons/blend';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -43,7 +43,7 @@ export function FuelGroup(): ReactElement {
       <SwitchRow
         label={t('settings.combinedFuels.label')}
         description={t('settings.combinedFuels.description')}
-        icon={Combine}
+        icon={Blend}
         isOn={usePreference('combinesSp95AndE10')}
         onChange={(combinesSp95AndE10) => updatePreferences(runtime, { combinesSp95AndE10 })}
       />

@@ -4,14 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 
-import { useIsLargeText } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PALETTES, type ColorRole } from '../../theme/tokens';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-2';
+const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-2.5';
 
 interface RowContentProps {
   label: string;
@@ -32,25 +31,25 @@ function RowContent({
   leading,
   color,
 }: RowContentProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const valueText = value !== undefined && (
-    <AppText variant="detail" color="textSecondary">
-      {value}
-    </AppText>
-  );
   return (
     <>
       {leading ?? (icon && <Icon icon={icon} color={color ?? 'accent'} />)}
-      <View className="flex-1">
-        <AppText color={color}>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
+      {/* A value that does not fit beside the label goes under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="max-w-full">
+          <AppText color={color}>{label}</AppText>
+          {description !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText variant="detail" color="textSecondary" className="max-w-full">
+            {value}
           </AppText>
         )}
-        {isLargeText && valueText}
       </View>
-      {!isLargeText && valueText}
     </>
   );
 }
@@ -100,7 +99,7 @@ export function RadioRow({ isSelected, onSelect, ...content }: RadioRowProps): R
     >
       <RowContent {...content} />
       <View
-        className={`size-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-accent bg-accent' : 'border-border bg-transparent'}`}
+        className={`size-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-accent bg-accent' : 'border-text-secondary bg-transparent'}`}
       >
         {isSelected && <Icon icon={Check} size={15} color="onAccent" />}
       </View>
@@ -131,6 +130,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
         <Switch
           value={isOn}
           trackColor={{ false: colors.textSecondary, true: colors.accent }}
+          ios_backgroundColor={colors.textSecondary}
           thumbColor={PALETTES.light.surface}
         />
       </View>

@@ -3,11 +3,12 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -18,6 +19,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 const HANDLE_HEIGHT = 24;
+const FIELD_LABEL_HEIGHT = 40;
 const ESTIMATED_CONTENT_HEIGHT = 320;
 
 function DimmedBackdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -46,6 +48,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - SCREEN_MARGIN;
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
   const phaseRef = useRef<'hidden' | 'measuring' | 'shown' | 'dismissing'>('hidden');
   const [dismissalCount, setDismissalCount] = useState(0);
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
@@ -89,6 +93,14 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
     else setDismissalCount((count) => count + 1);
   }
 
+  // The keyboard shortens a tall sheet, which could leave the focused field out of view.
+  function scrollToFocusedField(): void {
+    if (!Keyboard.isVisible() || !contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: top - FIELD_LABEL_HEIGHT, animated: false }),
+    );
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -99,21 +111,30 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       backdropComponent={DimmedBackdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADII.sheet }}
+      backgroundStyle={{
+        backgroundColor: colors.surface,
+        borderRadius: 0,
+        borderTopLeftRadius: RADII.sheet,
+        borderTopRightRadius: RADII.sheet,
+      }}
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
       onAnimate={handleMove}
       onChange={handleMove}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedField}
+      >
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           onLayout={(event) => setContentHeight(Math.ceil(event.nativeEvent.layout.height))}
           className="px-4"
-          style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
         >
           <View className="flex-row gap-2 pb-3">
             <View className="min-h-11 flex-1 justify-center">
@@ -129,6 +150,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
             <IconButton icon={X} label={t('common.close')} variant="muted" onPress={onClose} />
           </View>
           {children}
+          <View style={{ height: insets.bottom + SCREEN_MARGIN }} />
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,12 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, TEXT_SIZES } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-const MULTILINE_HEIGHT = 96;
+const MULTILINE_HEIGHT = 72;
+const MAX_FONT_SCALE = 2;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
@@ -34,6 +35,11 @@ export function TextField({
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
   const idleBorderClass = isFocused ? 'border-accent' : 'border-transparent';
 
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View className="gap-1.5">
       <AppText aria-hidden variant="captionStrong" color="textSecondary">
@@ -44,6 +50,7 @@ export function TextField({
       >
         <Input
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onFocus={(event) => {
             setIsFocused(true);

@@ -7,7 +7,7 @@ export const reportsMessages = defineMessages({
     type: 'Type de problème',
     types: {
       wrong_price: 'Prix erroné',
-      out_of_stock: 'Rupture de stock',
+      out_of_stock: 'En rupture',
       closed: 'Station fermée',
       other: 'Autre',
     },

@@ -52,7 +52,7 @@ export const settingsMessages = defineMessages({
       confirm: 'Tout supprimer',
       pendingTitle: 'Suppression en attente',
       pendingMessage:
-        'Ce téléphone est effacé. Vos données le seront sur notre serveur dès qu’il sera joignable.',
+        'Vos données sont effacées de ce téléphone. Elles le seront de notre serveur dès qu’il sera joignable.',
     },
     version: 'Centilitre {{version}}',
     privacy: privacyMessages.fr,
@@ -107,7 +107,7 @@ export const settingsMessages = defineMessages({
       confirm: 'Delete everything',
       pendingTitle: 'Deletion pending',
       pendingMessage:
-        'This phone is cleared. Your data will be erased from our server as soon as it can be reached.',
+        'Your data is gone from this phone. It will be erased from our server as soon as it can be reached.',
     },
     version: 'Centilitre {{version}}',
     privacy: privacyMessages.en,

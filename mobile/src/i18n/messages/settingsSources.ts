@@ -15,7 +15,8 @@ export const sourcesMessages = defineMessages({
     },
     openStreetMap: {
       name: 'OpenStreetMap',
-      credit: 'Noms, enseignes et données de la carte\n© les contributeurs d’OpenStreetMap, ODbL',
+      credit:
+        'Noms, enseignes et données de la carte ©\u00a0les contributeurs d’OpenStreetMap\nLicence ODbL',
     },
     mapbox: { name: 'Mapbox', credit: 'Fond de carte\n© Mapbox' },
     geoNames: { name: 'GeoNames', credit: 'Noms et positions des communes\nCC BY 4.0' },
@@ -38,7 +39,7 @@ export const sourcesMessages = defineMessages({
     },
     openStreetMap: {
       name: 'OpenStreetMap',
-      credit: 'Names, brands and map data\n© OpenStreetMap contributors, ODbL',
+      credit: 'Names, brands and map data ©\u00a0OpenStreetMap contributors\nODbL licence',
     },
     mapbox: { name: 'Mapbox', credit: 'Map background\n© Mapbox' },
     geoNames: { name: 'GeoNames', credit: 'Town names and positions\nCC BY 4.0' },
