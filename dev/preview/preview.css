@@ -13,3 +13,13 @@
 #root textarea {
   outline: none;
 }
+
+/* Unlike a phone, a browser scrolls a clipped box to a focused element while a sheet slides in. */
+#root div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* react-native-web ignores thumbColor when a switch is on. */
+#root div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+const INSET_SETTLE_MS = 300;
 const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 
@@ -40,9 +41,11 @@ export async function createPreviewApp(page, defaultPhoneSettings) {
     pageErrors,
 
     async setScreenSize(size) {
-      await page.setViewportSize(size);
       const insets = size.height > 700 ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      // A sheet reads the insets only when its container is resized.
+      await page.waitForTimeout(INSET_SETTLE_MS);
+      await page.setViewportSize(size);
     },
 
     /**

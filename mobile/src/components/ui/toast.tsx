@@ -34,7 +34,7 @@ function ToastCard({ message, tone = 'success', action }: ToastContent): ReactEl
   return (
     <View className="w-full px-4">
       <View
-        className="min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 rounded-card border border-border bg-surface px-4 py-1"
+        className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-card border border-border bg-surface px-4 py-1"
         style={FLOATING_SHADOW}
       >
         <Icon icon={TONE_ICONS[tone]} color={tone} />
