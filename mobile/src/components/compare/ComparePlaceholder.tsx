@@ -14,6 +14,14 @@ import { Card } from '../ui/Card';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
 
+/** The hint's own labels are shortened for the Map, and would be unclear on a lone button. */
+const LOCATION_ACTION_KEYS = {
+  askable: 'compare.center.useLocation',
+  blocked: 'common.openSettings',
+  disabled: 'common.openSettings',
+  unavailable: 'common.retry',
+} as const;
+
 function CompareSkeleton(): ReactElement {
   return (
     <Skeleton>
@@ -45,7 +53,13 @@ function MissingCenter({ hint }: { hint: LocationHint }): ReactElement {
         variant="secondary"
         onPress={openCenterPicker}
       />
-      {hint.problem !== 'outsideFrance' && <Button variant="plain" {...hint.action} />}
+      {hint.problem !== 'outsideFrance' && (
+        <Button
+          label={t(LOCATION_ACTION_KEYS[hint.problem])}
+          variant="plain"
+          onPress={hint.action.onPress}
+        />
+      )}
     </StatusMessage>
   );
 }

@@ -1,3 +1,4 @@
+import { countActiveFilters } from '@centilitre/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { useComparison } from '../../hooks/useComparison';
 import { useDataAgeNotice } from '../../hooks/useDataAgeNotice';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useFilters } from '../../store/filtersStore';
 import { useTabContentInset } from '../../theme/layout';
 import { DataAgeWarning } from '../prices/DataAgeWarning';
 import { AppText } from '../ui/AppText';
@@ -14,7 +16,7 @@ import { Screen } from '../ui/Screen';
 import { CheapestCard } from './CheapestCard';
 import { CombineHint } from './CombineHint';
 import { CompareControls } from './CompareControls';
-import { buildCompareItems, type CompareItem } from './compareItems';
+import { buildCompareItems, type CompareItem, type TitleItem } from './compareItems';
 import { ComparePlaceholder } from './ComparePlaceholder';
 import { EmptyComparison } from './EmptyComparison';
 import { OfferRow } from './OfferRow';
@@ -23,8 +25,16 @@ import { ShortageBanner } from './ShortageBanner';
 /** Following a row through a new sort or fuel would scroll the list away from the cheapest. */
 const SCROLL_ANCHORING = { disabled: true };
 
-function ItemContent({ item }: { item: CompareItem }): ReactElement {
+function CompareSectionTitle({ item }: { item: TitleItem }): ReactElement {
   const { t } = useTranslation();
+  const hasFilters = countActiveFilters(useFilters()) > 0;
+  const title = t(`compare.sections.${item.key}`, { count: item.offerCount });
+  // "Nearest" would be false without this mention.
+  const mentionsFilters = hasFilters && item.key.startsWith('nearest');
+  return <SectionTitle title={mentionsFilters ? t('compare.filteredSection', { title }) : title} />;
+}
+
+function ItemContent({ item }: { item: CompareItem }): ReactElement {
   switch (item.type) {
     case 'offer':
       return <OfferRow item={item} />;
@@ -33,7 +43,7 @@ function ItemContent({ item }: { item: CompareItem }): ReactElement {
     case 'combineHint':
       return <CombineHint gainCount={item.gainCount} />;
     case 'title':
-      return <SectionTitle title={t(`compare.sections.${item.key}`, { count: item.offerCount })} />;
+      return <CompareSectionTitle item={item} />;
   }
 }
 

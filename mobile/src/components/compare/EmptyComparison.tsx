@@ -22,7 +22,7 @@ export function EmptyComparison({ comparison, alternatives }: EmptyComparisonPro
   const { t } = useTranslation();
   const runtime = useRuntime();
   const radiusKm = usePreference('radiusKm');
-  const { filteredOutCount, nearestEligible } = alternatives;
+  const { filteredOutCount, nearestSeller, nearestEligible } = alternatives;
   const isFiltered = filteredOutCount > 0;
   const widerRadiusKm = suggestWiderRadius(radiusKm, nearestEligible?.distanceKm);
 
@@ -52,6 +52,9 @@ export function EmptyComparison({ comparison, alternatives }: EmptyComparisonPro
           widerRadiusKm !== null && (
             <Button
               label={t('compare.empty.widen', { radiusKm: widerRadiusKm })}
+              variant={
+                nearestSeller && nearestSeller.distanceKm <= widerRadiusKm ? 'primary' : 'secondary'
+              }
               onPress={() => updatePreferences(runtime, { radiusKm: widerRadiusKm })}
             />
           )

@@ -35,7 +35,7 @@ export const OfferRow = memo(function OfferRow({ item }: { item: OfferItem }): R
           isFavorite={isFavorite}
         />
         {offer.status === 'outOfStock' && offer.fuelPrice && (
-          <View className="-mb-1 pl-12 pt-1">
+          <View className="-mb-1 pt-1">
             <RestockAlertButton station={offer.station} fuel={offer.fuelPrice.fuel} />
           </View>
         )}

@@ -22,11 +22,17 @@ export interface OfferItem {
   ranking: { tier: PriceTier; gapMilli: number } | null;
 }
 
+export interface TitleItem {
+  type: 'title';
+  key: SectionName;
+  offerCount: number;
+}
+
 export type CompareItem =
   | OfferItem
   | { type: 'cheapest'; key: string; offer: NearbyOffer; comparison: Comparison }
   | { type: 'combineHint'; key: string; gainCount: number }
-  | { type: 'title'; key: SectionName; offerCount: number };
+  | TitleItem;
 
 function buildSection(
   name: SectionName,

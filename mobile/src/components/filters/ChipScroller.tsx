@@ -1,17 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 interface ChipScrollerProps {
   role: 'radiogroup' | 'toolbar';
   /** The accessible name of the group. */
   label: string;
+  /** Opens on the last chips when the line is wider than the screen. */
+  startsAtEnd?: boolean;
   children: ReactNode;
 }
 
 /** A line of chips that spans the screen's full width, and has its own side margins. */
-export function ChipScroller({ role, label, children }: ChipScrollerProps): ReactElement {
+export function ChipScroller({
+  role,
+  label,
+  startsAtEnd = false,
+  children,
+}: ChipScrollerProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={() => startsAtEnd && scrollRef.current?.scrollToEnd({ animated: false })}
       horizontal
       role={role}
       aria-label={label}

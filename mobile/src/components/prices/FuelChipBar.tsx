@@ -20,7 +20,11 @@ export function FuelChipBar({ isFloating = false }: { isFloating?: boolean }): R
   const combinedChipFuel = selectedFuel === 'e10' ? 'e10' : 'sp95';
 
   return (
-    <ChipScroller role="radiogroup" label={t('common.fuel')}>
+    <ChipScroller
+      role="radiogroup"
+      label={t('common.fuel')}
+      startsAtEnd={FUEL_CODES.indexOf(selectedFuel) >= FUEL_CODES.length / 2}
+    >
       {FUEL_CODES.filter((fuel) => !isCombined(fuel) || fuel === combinedChipFuel).map((fuel) => (
         <Chip
           key={fuel}

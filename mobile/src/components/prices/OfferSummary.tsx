@@ -23,8 +23,12 @@ export const TIER_COLORS = {
   high: 'danger',
 } satisfies Record<string, ColorRole>;
 
-/** On a narrower screen, the large price would leave no room for the station's name. */
-const MIN_FEATURED_PRICE_WIDTH = 370;
+const MIN_REGULAR_SCREEN_WIDTH = 360;
+
+/** A narrow screen gets a smaller monogram and featured price, to leave room for the name. */
+function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+}
 
 interface OfferSummaryProps {
   offer: Offer;
@@ -47,18 +51,19 @@ interface OfferPriceProps {
 /** The price, or the badge that says why there is none. */
 function OfferPrice({ offer, color, isFeatured }: OfferPriceProps): ReactElement {
   const { t } = useTranslation();
-  const hasRoom = useWindowDimensions().width >= MIN_FEATURED_PRICE_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { status, priceMilli } = offer;
 
-  if (status === 'closed') return <Badge label={t('common.status.closed')} />;
-  if (priceMilli === null) return <Badge label={t('common.status.outOfStock')} tone="warning" />;
-  const featuredVariant = hasRoom ? 'title' : 'heading';
+  if (status === 'closed') return <Badge label={t('common.status.closed')} className="mb-0.5" />;
+  if (priceMilli === null)
+    return <Badge label={t('common.status.outOfStock')} tone="warning" className="mb-0.5" />;
+  const featuredVariant = isNarrow ? 'heading' : 'title';
   return (
     <PriceText
       euros={toEuros(priceMilli)}
       variant={isFeatured ? featuredVariant : 'price'}
       color={status === 'eligible' ? color : 'textSecondary'}
-      hasUnit={isFeatured && hasRoom}
+      hasUnit={isFeatured}
     />
   );
 }
@@ -92,77 +97,96 @@ export function OfferSummary({
   const formatter = useFormatter();
   const now = useNow();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const { station, status, fuelPrice, priceMilli } = offer;
 
   const title = getStationTitle(station);
-  // The town comes first, so that truncation costs the end of the street.
-  const address = joinParts([station.city, title !== station.address && station.address]);
+  const street = title !== station.address && station.address;
   const distance = distanceKm === null ? null : formatter.formatDistance(distanceKm);
   const opening = formatter.formatOpening(station, now);
   const fuelName = useAreFuelsCombined() && fuelPrice ? formatter.formatFuel(fuelPrice.fuel) : null;
   const statusLabel = status === 'eligible' ? null : t(`common.status.${status}`);
   const isPriceDoubtful = status === 'stale' || status === 'outlier';
   const time = describePriceTime(offer, formatter, now);
-  const note = joinParts([fuelName, (status === 'eligible' && priceNote) || time]);
-  const caption = joinParts([note, isPriceDoubtful && statusLabel], '\n');
+  const rankingNote = (status === 'eligible' && priceNote) || time;
+  const caption = joinParts([fuelName, !isPriceDoubtful && rankingNote]);
 
   const spokenPrice =
     priceMilli !== null &&
     status !== 'closed' &&
     t('common.spokenPrice', { price: formatter.formatPrice(toEuros(priceMilli)) });
-  const spokenParts = [title, fuelName, spokenPrice, statusLabel, distance, opening, address];
-  const addressLineCount = isFeatured ? 2 : 1;
+  const spokenParts = [title, fuelName, spokenPrice, statusLabel, distance, opening, street];
+  const spokenLabel = joinParts(
+    [...spokenParts, station.city, isFavorite && t('common.favorite')],
+    ', ',
+  );
+
+  // The large price leaves room for one short line only: the rest goes beneath, at full width.
+  const firstLine = joinParts(isFeatured ? [distance, station.city] : [station.city, street]);
+  const lowerLines = (
+    <View>
+      <AppText variant="caption" color="textSecondary">
+        {joinParts([isFeatured ? street : distance, opening])}
+      </AppText>
+      {isPriceDoubtful && (
+        <AppText variant="caption" color="warning">
+          {joinParts([time, statusLabel])}
+        </AppText>
+      )}
+    </View>
+  );
 
   return (
     <Pressable
       role="button"
-      aria-label={joinParts([...spokenParts, isFavorite && t('common.favorite')], ', ')}
+      aria-label={spokenLabel}
       onPress={() => openStation(station.id, fuelPrice?.fuel)}
-      className={`min-h-11 gap-x-2 gap-y-1 active:opacity-70 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
+      className="min-h-11 gap-1.5 active:opacity-70"
     >
-      <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
-        <BrandMonogram brand={station.brand} />
-        <View className="flex-1">
-          <View className="flex-row items-center gap-1">
+      <View className={`gap-x-2 gap-y-1 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}>
+        <View
+          className={`flex-row items-center ${isNarrow ? 'gap-2' : 'gap-3'} ${isLargeText ? '' : 'flex-1'}`}
+        >
+          <BrandMonogram brand={station.brand} size={isNarrow ? 28 : 40} />
+          <View className="flex-1">
+            <View className="flex-row items-center gap-1">
+              <AppText
+                variant="bodyStrong"
+                numberOfLines={isLargeText ? undefined : 2}
+                className="shrink"
+              >
+                {title}
+              </AppText>
+              {isFavorite && <Icon icon={Star} size={14} color="warning" isFilled />}
+            </View>
             <AppText
-              variant="bodyStrong"
-              numberOfLines={isLargeText ? undefined : 2}
-              className="shrink"
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={isLargeText || isFeatured ? undefined : 1}
             >
-              {title}
+              {firstLine}
             </AppText>
-            {isFavorite && <Icon icon={Star} size={14} color="warning" isFilled />}
+            {!isFeatured && lowerLines}
           </View>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={isLargeText ? undefined : addressLineCount}
-          >
-            {address}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinParts([distance, opening])}
-          </AppText>
+        </View>
+        <View
+          className={
+            isLargeText ? 'flex-row flex-wrap items-baseline gap-x-2' : 'max-w-[42%] items-end'
+          }
+        >
+          <OfferPrice offer={offer} color={priceColor} isFeatured={isFeatured} />
+          {caption !== '' && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              className={isLargeText ? '' : 'text-right'}
+            >
+              {caption}
+            </AppText>
+          )}
         </View>
       </View>
-      <View
-        className={
-          isLargeText
-            ? 'flex-row flex-wrap items-baseline gap-x-2'
-            : 'max-w-[42%] items-end gap-0.5'
-        }
-      >
-        <OfferPrice offer={offer} color={priceColor} isFeatured={isFeatured} />
-        {caption !== '' && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            className={isLargeText ? '' : 'text-right'}
-          >
-            {caption}
-          </AppText>
-        )}
-      </View>
+      {isFeatured && lowerLines}
     </Pressable>
   );
 }

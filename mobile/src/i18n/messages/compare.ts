@@ -6,6 +6,7 @@ export const compareMessages = defineMessages({
       title: 'Où comparer\u00a0?',
       label: 'Centre\u00a0: {{center}}',
       none: 'Choisir un lieu',
+      useLocation: 'Utiliser ma position',
       search: 'Rechercher une ville',
       noneTitle: 'Où cherchez-vous du carburant\u00a0?',
     },
@@ -24,6 +25,7 @@ export const compareMessages = defineMessages({
       nearestSeller: 'La plus proche qui en vend',
       nearestEligible: 'La plus proche ouverte, avec un prix récent',
     },
+    filteredSection: '{{title}}, selon vos filtres',
     saving: {
       gain: 'Environ {{amount}} d’économie',
       gainDetail: 'sur {{litres}}\u00a0L par rapport à la plus proche, détour compris',
@@ -32,7 +34,7 @@ export const compareMessages = defineMessages({
       lossDetail:
         'Sur {{litres}}\u00a0L, {{nearest}} ({{distance}}) revient environ {{amount}} moins cher.',
       evenDetail: 'Sur {{litres}}\u00a0L, {{nearest}} ({{distance}}) revient à peu près au même.',
-      alsoNearest: 'C’est aussi la plus proche.',
+      alsoNearest: 'C’est aussi la plus proche du classement.',
     },
     shortage: {
       fuels: {
@@ -72,6 +74,7 @@ export const compareMessages = defineMessages({
       title: 'Where to compare',
       label: 'Centre: {{center}}',
       none: 'Choose a place',
+      useLocation: 'Use my location',
       search: 'Search for a town',
       noneTitle: 'Where do you need fuel?',
     },
@@ -90,6 +93,7 @@ export const compareMessages = defineMessages({
       nearestSeller: 'Nearest station that sells it',
       nearestEligible: 'Nearest open station with a recent price',
     },
+    filteredSection: '{{title}}, with your filters',
     saving: {
       gain: 'Save about {{amount}}',
       gainDetail: 'on {{litres}}\u00a0L against the nearest station, detour included',
@@ -98,7 +102,7 @@ export const compareMessages = defineMessages({
       lossDetail:
         'On {{litres}}\u00a0L, {{nearest}} ({{distance}}) comes to about {{amount}} less.',
       evenDetail: 'On {{litres}}\u00a0L, {{nearest}} ({{distance}}) comes to about the same.',
-      alsoNearest: 'It is also the nearest.',
+      alsoNearest: 'It is also the nearest in this ranking.',
     },
     shortage: {
       fuels: {
