@@ -1,51 +1,43 @@
+import { memoizeByText } from '../memoize';
 import { foldText, formatCityName } from './frenchCase';
 
-interface CityReference {
-  city: string;
-  postcode: string;
-}
-
-interface CitySpellings {
-  /** Registers one station's spelling of its town, as published. */
-  add: (reference: CityReference) => void;
-  /** Returns the best registered spelling of that town. */
-  getBest: (reference: CityReference) => string;
-}
-
-interface Town {
-  spelling: string;
+interface CitySpelling {
+  name: string;
+  /** Equal for all spellings of a town. */
+  foldedName: string;
   score: number;
 }
 
-function scoreSpelling(publishedText: string, spelling: string): number {
-  const accentCount = spelling.replace(/[ -~]/g, '').length;
-  return accentCount + (publishedText === spelling ? 0.5 : 0);
+/** More accents score higher; then, a name that was published in correct case. */
+const parseSpelling = memoizeByText((publishedName): CitySpelling => {
+  const name = formatCityName(publishedName);
+  const accentCount = name.replace(/[ -~]/g, '').length;
+  return {
+    name,
+    foldedName: foldText(name).replace(/\W/g, ''),
+    score: accentCount + (publishedName === name ? 0.5 : 0),
+  };
+});
+
+/** The alphabetical tie-break makes the choice independent of the file's order. */
+function isBetterSpelling(candidate: CitySpelling, best: CitySpelling): boolean {
+  return candidate.score === best.score ? candidate.name < best.name : candidate.score > best.score;
 }
 
 /**
- * The feed often omits the accents of a town that another of its stations spells correctly. Towns
- * are matched within a department, since `Marcé` and `Marce` can be different communes.
+ * Replaces each published `city` by the best spelling of that town among `sites`: the feed often
+ * omits accents that another station has. Towns are matched within a department, since `Marcé` and
+ * `Marce` can be different communes.
  */
-export function createCitySpellings(): CitySpellings {
-  const townsByFoldedName = new Map<string, Town>();
-  const townsByPublishedName = new Map<string, Town>();
-  const getKey = (postcode: string, name: string): string => postcode.slice(0, 2) + name;
-
-  return {
-    add({ city, postcode }) {
-      if (townsByPublishedName.has(getKey(postcode, city))) return;
-      const spelling = formatCityName(city);
-      const score = scoreSpelling(city, spelling);
-      const foldedKey = getKey(postcode, foldText(spelling).replace(/\W/g, ''));
-      const town = townsByFoldedName.get(foldedKey) ?? { spelling, score };
-      // The alphabetical tie-break makes the result independent of the file's order.
-      if (score > town.score || (score === town.score && spelling < town.spelling)) {
-        Object.assign(town, { spelling, score });
-      }
-      townsByFoldedName.set(foldedKey, town);
-      townsByPublishedName.set(getKey(postcode, city), town);
-    },
-    getBest: ({ city, postcode }) =>
-      townsByPublishedName.get(getKey(postcode, city))?.spelling ?? formatCityName(city),
-  };
+export function applyBestCitySpellings(sites: readonly { city: string; postcode: string }[]): void {
+  const bestByTown = new Map<string, CitySpelling>();
+  const entries = sites.map((site) => {
+    const spelling = parseSpelling(site.city);
+    return { site, spelling, townKey: site.postcode.slice(0, 2) + spelling.foldedName };
+  });
+  for (const { spelling, townKey } of entries) {
+    const best = bestByTown.get(townKey);
+    if (!best || isBetterSpelling(spelling, best)) bestByTown.set(townKey, spelling);
+  }
+  for (const { site, townKey } of entries) site.city = bestByTown.get(townKey)!.name;
 }

@@ -1,5 +1,7 @@
 import {
   isPriceInRange,
+  MINUTE_MS,
+  SECOND_MS,
   parseParisTimestamp,
   stationIdSchema,
   toMilliEuros,
@@ -7,6 +9,7 @@ import {
   type FuelCode,
 } from '@centilitre/domain';
 
+import { memoizeByText } from '../memoize';
 import type { Attributes, StationElement } from './parseFeed';
 
 const FUELS_BY_FEED_ID = new Map<string | undefined, FuelCode>([
@@ -51,9 +54,17 @@ export function parseFuel(attributes: Attributes): FuelCode | undefined {
   return FUELS_BY_FEED_ID.get(attributes.id);
 }
 
-function parseTimestamp(text: string | undefined): number | null {
-  if (!text) return null;
-  const instant = parseParisTimestamp(text);
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d[ T]\d\d:[0-5]\d:[0-5]\d$/;
+
+/** The Paris offset changes only on the hour, so each hour is converted once. */
+const parseHourStart = memoizeByText((hourText) => parseParisTimestamp(`${hourText}:00:00`));
+
+function parseTimestamp(text = ''): number | null {
+  if (!TIMESTAMP_PATTERN.test(text)) return null;
+  const instant =
+    parseHourStart(text.slice(0, 13)) +
+    Number(text.slice(14, 16)) * MINUTE_MS +
+    Number(text.slice(17)) * SECOND_MS;
   return instant >= EARLIEST_TIMESTAMP ? instant : null;
 }
 
@@ -72,16 +83,18 @@ export function parsePrices(station: StationElement): PriceEntry[] {
 }
 
 export function parseShortages(station: StationElement): ShortageEntry[] {
-  return station.shortages.flatMap((attributes) => {
+  const entries: ShortageEntry[] = [];
+  for (const attributes of station.shortages) {
     const fuel = parseFuel(attributes);
-    if (fuel === undefined) return [];
-    return {
+    if (fuel === undefined) continue;
+    entries.push({
       fuel,
       isTemporary: attributes.type === 'temporaire',
       startAt: parseTimestamp(attributes.debut),
       endAt: parseTimestamp(attributes.fin),
-    };
-  });
+    });
+  }
+  return entries;
 }
 
 export function parseClosures(station: StationElement): ClosureEntry[] {

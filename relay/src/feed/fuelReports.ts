@@ -29,24 +29,24 @@ function isShortageInEffect(shortage: ShortageEntry, hasPrice: boolean, now: num
   return !hasPrice || shortage.startAt === null || shortage.startAt <= now;
 }
 
+function keepNewest(reports: FuelReports, fuel: FuelCode, report: FuelReport): void {
+  if (getReportTime(report) >= getReportTime(reports[fuel])) reports[fuel] = report;
+}
+
 /** Keeps the newest of each fuel's price and shortage entries. */
 export function parseFuelReports(station: StationElement, now: number): FuelReports {
   const reports: FuelReports = {};
-  function keepNewest(fuel: FuelCode, report: FuelReport): void {
-    if (getReportTime(report) >= getReportTime(reports[fuel])) reports[fuel] = report;
-  }
-
   for (const attributes of station.prices) {
     const fuel = parseFuel(attributes);
     if (fuel) reports[fuel] = { status: 'invalid' };
   }
   for (const { fuel, priceMilli, updatedAt } of parsePrices(station)) {
-    keepNewest(fuel, { status: 'available', priceMilli, updatedAt });
+    keepNewest(reports, fuel, { status: 'available', priceMilli, updatedAt });
   }
   for (const shortage of parseShortages(station)) {
     const { fuel, isTemporary, startAt } = shortage;
     if (isShortageInEffect(shortage, reports[fuel]?.status === 'available', now)) {
-      keepNewest(fuel, { status: isTemporary ? 'outOfStock' : 'notSold', since: startAt });
+      keepNewest(reports, fuel, { status: isTemporary ? 'outOfStock' : 'notSold', since: startAt });
     }
   }
   return reports;

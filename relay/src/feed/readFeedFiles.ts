@@ -1,6 +1,6 @@
 import { toParisDate } from '@centilitre/domain';
 
-import { createCitySpellings } from './citySpellings';
+import { applyBestCitySpellings } from './citySpellings';
 import { parseClosures, parsePrices, parseStationId, type ClosureEntry } from './feedEntries';
 import { listReportedPrices, parseFuelReports, type FuelReports } from './fuelReports';
 import { parseFeed, type StationElement } from './parseFeed';
@@ -34,18 +34,14 @@ async function readStations(
   zipBytes: Buffer,
   onStation: (element: StationElement, site: StationSite | null) => void,
 ): Promise<void> {
-  const citySpellings = createCitySpellings();
   const sites: StationSite[] = [];
   await parseFeed(zipBytes, { maxXmlBytes: MAX_XML_BYTES }, (element) => {
     const site = parseStationSite(element);
-    if (site) {
-      citySpellings.add(site);
-      sites.push(site);
-    }
+    if (site) sites.push(site);
     onStation(element, site);
   });
   if (sites.length === 0) throw new Error('file has no valid station');
-  for (const site of sites) site.city = citySpellings.getBest(site);
+  applyBestCitySpellings(sites);
 }
 
 export async function readLiveFile(zipBytes: Buffer, now: number): Promise<LiveFile> {

@@ -1,6 +1,7 @@
 import { COORDINATE_SCALE, type StationDetails } from '@centilitre/domain';
 
-import { collapseSpaces, toFrenchCase } from './frenchCase';
+import { memoizeByText } from '../memoize';
+import { toFrenchCase } from './frenchCase';
 import type { StationElement } from './parseFeed';
 import { parseWeeklyHours } from './weeklyHours';
 
@@ -11,6 +12,9 @@ const FEED_BOUNDS = { south: 41, north: 51.5, west: -5.5, east: 10 };
 
 /** The details of a station that the feed itself provides. */
 export type StationSite = Omit<StationDetails, 'name' | 'brand' | 'closure' | 'delistedAt'>;
+
+const formatAddress = memoizeByText(toFrenchCase);
+const parseServiceLabel = memoizeByText((text) => text.trim());
 
 function parseCoordinate(text: string | undefined): number {
   const degrees = parseFloat(text ?? '') / FEED_COORDINATE_SCALE;
@@ -24,11 +28,11 @@ export function parseStationSite(station: StationElement): StationSite | null {
   const { south, north, west, east } = FEED_BOUNDS;
   if (!(lat >= south && lat <= north && lon >= west && lon <= east)) return null;
 
-  const services = [...new Set(station.services.map((label) => label.trim()))].filter(Boolean);
+  const services = [...new Set(station.services.map(parseServiceLabel))].filter(Boolean);
   const postcode = station.attributes.cp?.trim() ?? '';
   return {
-    address: toFrenchCase(station.address),
-    city: collapseSpaces(station.city),
+    address: formatAddress(station.address),
+    city: station.city,
     postcode: postcode && postcode.padStart(5, '0'),
     lat,
     lon,

@@ -1,44 +1,49 @@
 import type { DayHours, TimeRange } from '@centilitre/domain';
 
-import type { Attributes, DayElement } from './parseFeed';
+import { memoizeByText } from '../memoize';
+import type { DayElement } from './parseFeed';
 
-const DAY_NUMBERS = [1, 2, 3, 4, 5, 6, 7];
+const DAYS_PER_WEEK = 7;
+const CLOSED_DAY_TEXT = 'closed';
 const TIME_PATTERN = /^(([01]\d|2[0-3])\.[0-5]\d|24\.00)$/;
 
-function parseTimeRange({ ouverture = '', fermeture = '' }: Attributes): TimeRange | null {
-  if (ouverture === fermeture || !TIME_PATTERN.test(ouverture) || !TIME_PATTERN.test(fermeture)) {
-    return null;
-  }
-  const closesAtMidnight = fermeture === '23.59' || fermeture === '00.00';
+/** Writes a day as `closed`, or as its ranges: `08.00-12.00,14.00-19.00`. */
+function formatDay({ attributes, ranges }: DayElement): string {
+  if (attributes.ferme === '1') return CLOSED_DAY_TEXT;
+  return ranges.map((range) => `${range.ouverture}-${range.fermeture}`).join(',');
+}
+
+function parseTimeRange(text: string): TimeRange[] {
+  const [open = '', close = ''] = text.split('-');
+  if (open === close || !TIME_PATTERN.test(open) || !TIME_PATTERN.test(close)) return [];
+  const closesAtMidnight = close === '23.59' || close === '00.00';
+  return [
+    { open: open.replace('.', ':'), close: closesAtMidnight ? '24:00' : close.replace('.', ':') },
+  ];
+}
+
+function parseDay(text: string, dayIndex: number): DayHours {
+  const rangeTexts = [...new Set(text.split(','))].sort();
   return {
-    open: ouverture.replace('.', ':'),
-    close: closesAtMidnight ? '24:00' : fermeture.replace('.', ':'),
+    day: dayIndex + 1,
+    closed: text === CLOSED_DAY_TEXT,
+    ranges: rangeTexts.flatMap(parseTimeRange),
   };
 }
 
-function parseDayHours(day: number, element: DayElement | undefined): DayHours {
-  if (element?.attributes.ferme === '1') return { day, closed: true, ranges: [] };
-
-  const ranges: TimeRange[] = [];
-  for (const attributes of element?.ranges ?? []) {
-    const range = parseTimeRange(attributes);
-    if (range && !ranges.some(({ open, close }) => open === range.open && close === range.close)) {
-      ranges.push(range);
-    }
-  }
-  ranges.sort((first, second) => (first.open + first.close < second.open + second.close ? -1 : 1));
-  return { day, closed: false, ranges };
-}
-
-/** Returns no days when the week is unknown. Stations that trade do mark all seven as closed. */
-export function parseWeeklyHours(elements: DayElement[]): DayHours[] {
-  const week = DAY_NUMBERS.map((day) =>
-    parseDayHours(
-      day,
-      elements.find((element) => Number(element.attributes.id) === day),
-    ),
-  );
+const parseWeek = memoizeByText((text): DayHours[] => {
+  const week = text.split('|', DAYS_PER_WEEK).map(parseDay);
   const isUnknown =
     week.every((day) => day.closed) || week.every((day) => !day.closed && day.ranges.length === 0);
   return isUnknown ? [] : week;
+});
+
+/** Returns no days when the week is unknown. Stations that trade do mark all seven as closed. */
+export function parseWeeklyHours(elements: DayElement[]): DayHours[] {
+  const dayTexts = new Array<string>(DAYS_PER_WEEK).fill('');
+  for (const element of elements) {
+    const day = Number(element.attributes.id);
+    if (day >= 1 && day <= DAYS_PER_WEEK) dayTexts[day - 1] = formatDay(element);
+  }
+  return parseWeek(dayTexts.join('|'));
 }

@@ -57,7 +57,7 @@ export function* listFinishedDays(
 
   for (const record of records) {
     const previous = state.recordsById.get(record.id);
-    if (!previous) continue;
+    if (!previous || (previous === record && !hasDayEnded)) continue;
     for (const fuel of FUEL_CODES) {
       const previousPrice = getHistoryPrice(previous, fuel);
       const nextPrice = getHistoryPrice(record, fuel);

@@ -14,8 +14,9 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Clock } from '../clock';
 import type { Database } from '../database/connection';
-import { HttpError, parseRequestInput } from '../http/errors';
 import { compressJson, sendCompressedJson } from '../http/compressedJson';
+import { HttpError, parseRequestInput } from '../http/errors';
+import { memoizeByText } from '../memoize';
 import type { SnapshotCache } from '../snapshot/snapshotCache';
 import type { StationState } from '../stations/stationRecord';
 import { getHistoryPrice } from './finishedDays';
@@ -26,6 +27,9 @@ interface HistoryDependencies {
   snapshotCache: SnapshotCache;
   clock: Clock;
 }
+
+/** Formatting 365 dates would otherwise be most of a request's work. */
+const getNextDate = memoizeByText((date) => addDays(date, 1));
 
 async function loadHistory(
   database: Database,
@@ -51,9 +55,11 @@ async function loadHistory(
   function addPoint(date: IsoDate, priceMilli: number | null): void {
     if (priceMilli !== null) points.push({ stationId, fuel, date, price: toEuros(priceMilli) });
   }
-  series.pricesMilli.forEach((priceMilli, dayIndex) => {
-    addPoint(addDays(series.startDate, dayIndex), priceMilli);
-  });
+  let date = series.startDate;
+  for (const priceMilli of series.pricesMilli) {
+    addPoint(date, priceMilli);
+    date = getNextDate(date);
+  }
   if (pollDate >= startDate && pollDate <= today) addPoint(pollDate, getHistoryPrice(record, fuel));
   return { points };
 }

@@ -27,7 +27,7 @@ export interface PriceSeries {
 
 export type DailyAverage = PriceTables['nationalAverage'];
 
-export type PricesByStation = Map<string, Partial<Record<FuelCode, number>>>;
+type PricesByFuel = Partial<Record<FuelCode, number | null>>;
 
 function toSubscript(date: IsoDate): number {
   return countDaysBetween(EPOCH_DATE, date);
@@ -119,11 +119,15 @@ export async function readPriceSeries(
   return { stationId, fuel, startDate: addDays(EPOCH_DATE, firstSubscript), pricesMilli };
 }
 
-export async function readPricesOfDay(executor: Executor, date: IsoDate): Promise<PricesByStation> {
+export async function readPricesOfDay(
+  executor: Executor,
+  stationIds: readonly string[],
+  date: IsoDate,
+): Promise<Map<string, PricesByFuel>> {
   const price = sql`prices_milli[${sql.lit(toSubscript(date))}]`;
-  const { rows } = await sql<{ stationId: string; prices: Partial<Record<FuelCode, number>> }>`
+  const { rows } = await sql<{ stationId: string; prices: PricesByFuel }>`
     select station_id, json_object_agg(fuel, ${price}) as prices
-    from station_history where ${price} is not null group by station_id
+    from station_history where station_id = any(${stationIds}) group by station_id
   `.execute(executor);
   return new Map(rows.map((row) => [row.stationId, row.prices]));
 }

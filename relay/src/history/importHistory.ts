@@ -80,14 +80,15 @@ function groupCurrentPrices(
   timelines: readonly PriceTimeline[],
   dayEnds: readonly number[],
   medians: readonly (number | null)[],
-): number[][] {
-  const pricesByDay = dayEnds.map((): number[] => []);
+): Uint16Array[] {
+  const days = dayEnds.map(() => ({ pricesMilli: new Uint16Array(timelines.length), count: 0 }));
   for (const timeline of timelines) {
     for (const { dayIndex, priceMilli, isCurrent } of listDayPrices(timeline, dayEnds, medians)) {
-      if (isCurrent) pricesByDay[dayIndex]!.push(priceMilli);
+      const day = days[dayIndex]!;
+      if (isCurrent) day.pricesMilli[day.count++] = priceMilli;
     }
   }
-  return pricesByDay;
+  return days.map(({ pricesMilli, count }) => pricesMilli.subarray(0, count));
 }
 
 /** A series starts at its first price: the days before it may hold last year's price. */

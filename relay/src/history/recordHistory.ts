@@ -22,11 +22,12 @@ import {
 export function computeAverage(
   fuel: FuelCode,
   date: IsoDate,
-  pricesMilli: readonly number[],
+  pricesMilli: readonly number[] | Uint16Array,
 ): DailyAverage[] {
   const stationCount = pricesMilli.length;
   if (stationCount === 0) return [];
-  const sum = pricesMilli.reduce((total, priceMilli) => total + priceMilli, 0);
+  let sum = 0;
+  for (const priceMilli of pricesMilli) sum += priceMilli;
   return [{ fuel, date, averageMilli: Math.round(sum / stationCount), stationCount }];
 }
 
@@ -72,7 +73,9 @@ export async function attachPreviousDayPrices(
   records: readonly StationRecord[],
   polledAt: number,
 ): Promise<StationRecord[]> {
-  const pricesByStation = await readPricesOfDay(transaction, addDays(toParisDate(polledAt), -1));
+  const stationIds = records.map((record) => record.id);
+  const previousDate = addDays(toParisDate(polledAt), -1);
+  const pricesByStation = await readPricesOfDay(transaction, stationIds, previousDate);
   return records.map((record) => {
     const prices = pricesByStation.get(record.id);
     const fuels = { ...record.fuels };

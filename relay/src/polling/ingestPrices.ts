@@ -1,3 +1,5 @@
+import { toParisDate } from '@centilitre/domain';
+
 import { queueAlerts } from '../alerts/queueAlerts';
 import type { Clock } from '../clock';
 import type { DatabaseTransaction } from '../database/connection';
@@ -27,8 +29,14 @@ async function saveLiveFile(
   now: number,
 ): Promise<PollResult> {
   const previousRecords = state?.recordsById ?? new Map<string, StationRecord>();
-  let records = await applyLiveFile(previousRecords, file, now);
-  await recordHistory(transaction, state, records, now);
+  const allRecords = await applyLiveFile(previousRecords, file, now);
+  await recordHistory(transaction, state, allRecords, now);
+
+  // A new day changes the previous-day prices of stations that the file does not change.
+  const isSameDay = state !== null && toParisDate(state.header.polledAt) === toParisDate(now);
+  let records = allRecords.filter(
+    (record) => !isSameDay || record !== previousRecords.get(record.id),
+  );
   records = await attachPreviousDayPrices(transaction, records, now);
   records = await attachNames(transaction, records, (id) => !previousRecords.has(id));
 

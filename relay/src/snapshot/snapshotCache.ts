@@ -21,8 +21,8 @@ export interface SnapshotCache {
 }
 
 const FULL_SNAPSHOT_KEY = 'snapshot';
-/** Short blocks suit columns of differing content. Level 9 saves 2% more in three times as long. */
-const FULL_SNAPSHOT_COMPRESSION = { level: 7, memLevel: 7, strategy: constants.Z_FILTERED };
+/** Short blocks suit columns of differing content. Level 9 saves 3% more in four times as long. */
+const FULL_SNAPSHOT_COMPRESSION = { level: 6, memLevel: 7, strategy: constants.Z_FILTERED };
 
 async function compressSnapshot(state: StationState, baseVersion: string | null): Promise<Buffer> {
   const body = await buildSnapshotBody(state, baseVersion);

@@ -1,4 +1,5 @@
 import { FUEL_CODES, isStale, toParisDate, type FuelCode } from '@centilitre/domain';
+import isEqual from 'fast-deep-equal';
 
 import { iterateBatches } from '../batches';
 import type { ClosedStation, LiveFile, LiveStation } from '../feed/readFeedFiles';
@@ -8,28 +9,38 @@ import { updateListing } from './listing';
 import { computeReferenceMedian } from './outliers';
 import {
   createStationRecord,
+  isSameFuelState,
   NOT_SOLD_STATE,
-  type FuelStates,
   type StationRecord,
 } from './stationRecord';
 
 type RecordsById = ReadonlyMap<string, StationRecord>;
 type MediansByFuel = ReadonlyMap<FuelCode, number | null>;
 
+// A record that a file does not change keeps its identity, so that later steps can skip it.
+
+function hasSite({ details }: StationRecord, site: StationSite): boolean {
+  const fields = Object.keys(site) as (keyof StationSite)[];
+  return fields.every((field) => isEqual(details[field], site[field]));
+}
+
 function applySite(
   id: string,
   previous: StationRecord | undefined,
   site: StationSite,
 ): StationRecord {
-  return previous
-    ? { ...previous, details: { ...previous.details, ...site } }
-    : createStationRecord(id, {
-        ...site,
-        name: null,
-        brand: null,
-        closure: null,
-        delistedAt: null,
-      });
+  if (!previous) {
+    return createStationRecord(id, {
+      ...site,
+      name: null,
+      brand: null,
+      closure: null,
+      delistedAt: null,
+    });
+  }
+  return hasSite(previous, site)
+    ? previous
+    : { ...previous, details: { ...previous.details, ...site } };
 }
 
 function computeMedian(file: LiveFile, fuel: FuelCode, now: number): number | null {
@@ -49,12 +60,15 @@ function applyLiveStation(
   { site, reports }: LiveStation,
   medians: MediansByFuel,
 ): StationRecord {
-  const fuels: FuelStates = {};
+  let record = applySite(id, previous, site);
   for (const fuel of FUEL_CODES) {
-    const previousState = previous?.fuels[fuel] ?? NOT_SOLD_STATE;
-    fuels[fuel] = applyFuelReport(previousState, reports[fuel], medians.get(fuel) ?? null);
+    const previousState = record.fuels[fuel] ?? NOT_SOLD_STATE;
+    const state = applyFuelReport(previousState, reports[fuel], medians.get(fuel) ?? null);
+    if (!isSameFuelState(previousState, state)) {
+      record = { ...record, fuels: { ...record.fuels, [fuel]: state } };
+    }
   }
-  return { ...applySite(id, previous, site), isInFeed: true, fuels };
+  return record.isInFeed ? record : { ...record, isInFeed: true };
 }
 
 /** Returns the record of every station, known or new, after a live file. */
@@ -75,8 +89,9 @@ export async function applyLiveFile(
   }
   for (const previous of recordsById.values()) {
     if (file.stationsById.has(previous.id)) continue;
-    const isInFeed = previous.isInFeed && file.skippedStationIds.has(previous.id);
-    records.push(updateListing({ ...previous, isInFeed }, now, today));
+    const hasLeftFeed = previous.isInFeed && !file.skippedStationIds.has(previous.id);
+    const record = hasLeftFeed ? { ...previous, isInFeed: false } : previous;
+    records.push(updateListing(record, now, today));
   }
   return records;
 }

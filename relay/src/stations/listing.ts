@@ -5,6 +5,7 @@ import {
   type Closure,
   type IsoDate,
 } from '@centilitre/domain';
+import isEqual from 'fast-deep-equal';
 
 import type { StationRecord } from './stationRecord';
 
@@ -26,10 +27,16 @@ export function updateListing(record: StationRecord, now: number, today: IsoDate
   const isListed = record.isInFeed || isClosureActive(closure, today);
   const delistedAt = isListed ? null : (record.details.delistedAt ?? now);
   const isRemoved = delistedAt !== null && now - delistedAt > DELISTED_RETENTION_MS;
+  const { details } = record;
+  const isUnchanged =
+    isRemoved === record.isRemoved &&
+    delistedAt === details.delistedAt &&
+    isEqual(closure, details.closure);
+  if (isUnchanged) return record;
   return {
     ...record,
     isRemoved,
-    details: { ...record.details, closure, delistedAt },
+    details: { ...details, closure, delistedAt },
     fuels: isRemoved ? {} : record.fuels,
   };
 }

@@ -3,7 +3,7 @@ const MIN_PERCENT_OF_MEDIAN = 70;
 const MAX_PERCENT_OF_MEDIAN = 175;
 
 /** Returns null when there are too few prices to judge outliers by. */
-export function computeReferenceMedian(pricesMilli: readonly number[]): number | null {
+export function computeReferenceMedian(pricesMilli: ArrayLike<number>): number | null {
   if (pricesMilli.length < MIN_MEDIAN_PRICE_COUNT) return null;
   const sortedPrices = Uint16Array.from(pricesMilli).sort();
   const middleIndex = (sortedPrices.length - 1) / 2;

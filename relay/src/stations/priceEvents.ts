@@ -32,8 +32,8 @@ export function detectPriceEvents(
   const today = toParisDate(now);
   const events: PriceEvent[] = [];
   for (const { id, details, fuels } of records) {
-    if (isClosureActive(details.closure, today)) continue;
     const previousFuels = previousRecordsById.get(id)?.fuels;
+    if (fuels === previousFuels || isClosureActive(details.closure, today)) continue;
     for (const fuel of FUEL_CODES) {
       const previous = previousFuels?.[fuel];
       const next = fuels[fuel];

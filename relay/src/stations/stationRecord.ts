@@ -67,3 +67,16 @@ export function createStationRecord(id: string, details: StationDetails): Statio
     fuels: {},
   };
 }
+
+/** Ignores `sequence`. */
+export function isSameFuelState(first: FuelState, second: FuelState): boolean {
+  return (
+    first.status === second.status &&
+    first.priceMilli === second.priceMilli &&
+    first.updatedAt === second.updatedAt &&
+    first.outOfStockSince === second.outOfStockSince &&
+    first.isOutlier === second.isOutlier &&
+    first.validPriceMilli === second.validPriceMilli &&
+    first.previousDayPriceMilli === second.previousDayPriceMilli
+  );
+}

@@ -1,14 +1,16 @@
 import { randomBytes } from 'node:crypto';
 
-import { FUEL_CODES, type SnapshotHeader } from '@centilitre/domain';
+import { FUEL_CODES, type SnapshotHeader, type StationDetails } from '@centilitre/domain';
+import isEqual from 'fast-deep-equal';
 import { sql } from 'kysely';
 
 import { iterateBatches } from '../batches';
 import { acquireLock } from '../database/advisoryLocks';
 import type { DatabaseTransaction } from '../database/connection';
+import { memoizeByText } from '../memoize';
 import {
+  isSameFuelState,
   NOT_SOLD_STATE,
-  type FuelState,
   type FuelStates,
   type StationRecord,
   type StationState,
@@ -17,7 +19,43 @@ import {
 /** About two days of polls. An older `since` gets the full snapshot. */
 export const RETAINED_VERSION_COUNT = 300;
 
-const FUEL_STATE_FIELDS = Object.keys(NOT_SOLD_STATE) as (keyof FuelState)[];
+const parseSharedJson = memoizeByText(JSON.parse);
+
+/** Most stations have the same hours or services as many others, and then share one array. */
+function shareArrays(details: StationDetails): StationDetails {
+  return {
+    ...details,
+    hours: parseSharedJson(JSON.stringify(details.hours)),
+    services: parseSharedJson(JSON.stringify(details.services)),
+  };
+}
+
+/** Returns the records of `base`, updated with the rows that have changed since. */
+async function loadRecords(
+  transaction: DatabaseTransaction,
+  base: StationState | null,
+): Promise<Map<string, StationRecord>> {
+  const recordsById = new Map(base?.recordsById);
+  const changedRows = await transaction
+    .selectFrom('station')
+    .select('id')
+    .where('sequence', '>', base?.sequence ?? 0)
+    .execute();
+  for await (const ids of iterateBatches(changedRows.map((row) => row.id))) {
+    const records = await transaction
+      .selectFrom('station')
+      .selectAll()
+      .where('id', '=', sql<string>`any(${ids})`)
+      .execute();
+    for (const record of records) {
+      const previous = recordsById.get(record.id);
+      const hasSameDetails = previous?.detailsSequence === record.detailsSequence;
+      record.details = hasSameDetails ? previous.details : shareArrays(record.details);
+      recordsById.set(record.id, record);
+    }
+  }
+  return recordsById;
+}
 
 /**
  * Returns null before the first poll. Only the rows that changed since `cachedState` are read,
@@ -39,13 +77,6 @@ export async function loadStationState(
   const sequencesByVersion = new Map(versions.map((row) => [row.version, row.sequence]));
   const base =
     cachedState && sequencesByVersion.has(cachedState.header.version) ? cachedState : null;
-  const recordsById = new Map(base?.recordsById);
-  const changedRecords = await transaction
-    .selectFrom('station')
-    .selectAll()
-    .where('sequence', '>', base?.sequence ?? 0)
-    .execute();
-  for (const record of changedRecords) recordsById.set(record.id, record);
 
   return {
     header: {
@@ -55,7 +86,7 @@ export async function loadStationState(
     },
     sequence: latest.sequence,
     sequencesByVersion,
-    recordsById,
+    recordsById: await loadRecords(transaction, base),
   };
 }
 
@@ -68,28 +99,19 @@ export async function lockStationState(
   return loadStationState(transaction, cachedState);
 }
 
-function isSameJson(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
-}
-
-function isSameFuelState(previous: FuelState, next: FuelState): boolean {
-  return FUEL_STATE_FIELDS.every(
-    (field) => field === 'sequence' || previous[field] === next[field],
-  );
-}
-
 /** Marks the parts of `next` that differ from `previous`. Returns null when none does. */
 function assignSequences(
   previous: StationRecord | undefined,
   next: StationRecord,
   sequence: number,
 ): StationRecord | null {
+  if (next === previous) return null;
   const hasSameDetails =
-    previous?.isRemoved === next.isRemoved && isSameJson(previous.details, next.details);
+    previous?.isRemoved === next.isRemoved && isEqual(previous.details, next.details);
   let isChanged =
     !hasSameDetails ||
     previous.isInFeed !== next.isInFeed ||
-    !isSameJson(previous.declaredClosure, next.declaredClosure);
+    !isEqual(previous.declaredClosure, next.declaredClosure);
 
   const fuels: FuelStates = { ...previous?.fuels };
   for (const fuel of FUEL_CODES) {

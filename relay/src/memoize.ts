@@ -1,0 +1,17 @@
+const MAX_ENTRY_COUNT = 50_000;
+
+/** Caches a pure function of text that mostly repeats from one poll to the next. */
+export function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const resultsByText = new Map<string, Result>();
+  return (text) => {
+    const cachedResult = resultsByText.get(text);
+    if (cachedResult !== undefined) return cachedResult;
+
+    if (resultsByText.size >= MAX_ENTRY_COUNT) resultsByText.clear();
+    // A substring would keep its whole XML chunk in memory.
+    const textCopy = structuredClone(text);
+    const result = compute(textCopy);
+    resultsByText.set(textCopy, result);
+    return result;
+  };
+}
