@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
+import { copyFile, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -15,16 +14,16 @@ let projectDirectory;
 const resolveProjectFile = (relativePath) => path.join(projectDirectory, relativePath);
 const readProjectFile = (relativePath) => readFile(resolveProjectFile(relativePath), 'utf8');
 
-// Prebuild rewrites its project, so it runs on a copy that uses the app's configuration.
+// Prebuild rewrites its project, so it runs on a copy that uses the app's configuration. The copy is
+// inside the repository, where autolinking finds the same modules as for the app.
 beforeAll(async () => {
-  projectDirectory = await mkdtemp(path.join(tmpdir(), 'centilitre-prebuild-'));
+  projectDirectory = await mkdtemp(path.join(import.meta.dirname, '.prebuild-'));
   const configPath = JSON.stringify(path.join(MOBILE_DIRECTORY, 'app.config.ts'));
   await writeFile(
     resolveProjectFile('app.config.js'),
     `require('tsx/cjs'); module.exports = require(${configPath}).default;`,
   );
   await copyFile(path.join(MOBILE_DIRECTORY, 'package.json'), resolveProjectFile('package.json'));
-  await symlink(path.join(MOBILE_DIRECTORY, '../node_modules'), resolveProjectFile('node_modules'));
   await runExpo(projectDirectory, ['prebuild', '--no-install']);
 });
 
