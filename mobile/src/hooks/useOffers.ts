@@ -1,4 +1,5 @@
 import {
+  COMBINABLE_FUELS,
   countActiveFilters,
   listOffers,
   matchesFilters,
@@ -16,8 +17,6 @@ import { usePreference } from '../store/preferencesStore';
 import { useSelectedFuel } from '../store/selectedFuelStore';
 import { useSnapshot } from '../store/snapshotStore';
 
-const COMBINED_FUELS: FuelCode[] = ['sp95', 'e10'];
-
 interface OfferSelectors {
   list: (snapshot: Snapshot | null, fuel: FuelCode, isCombined: boolean, now: number) => Offer[];
   filter: (offers: Offer[], filters: StationFilters) => Offer[];
@@ -27,7 +26,7 @@ interface OfferSelectors {
 function createOfferSelectors(): OfferSelectors {
   return {
     list: memoizeOne<OfferSelectors['list']>((snapshot, fuel, isCombined, now) =>
-      listOffers(snapshot?.stations ?? [], isCombined ? COMBINED_FUELS : [fuel], now),
+      listOffers(snapshot?.stations ?? [], isCombined ? COMBINABLE_FUELS : [fuel], now),
     ),
     filter: memoizeOne<OfferSelectors['filter']>((offers, filters) =>
       countActiveFilters(filters) === 0
@@ -40,7 +39,7 @@ function createOfferSelectors(): OfferSelectors {
 /** True while SP95 and E10 are compared together, so that each price must name its fuel. */
 export function useAreFuelsCombined(): boolean {
   const fuel = useSelectedFuel();
-  return usePreference('combinesSp95AndE10') && COMBINED_FUELS.includes(fuel);
+  return usePreference('combinesSp95AndE10') && COMBINABLE_FUELS.includes(fuel);
 }
 
 /** The offers of the selected fuel in all of France, whatever the filters. */
