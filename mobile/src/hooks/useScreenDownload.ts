@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { RequestFailure } from '../api/relayError';
 import { useRuntime, useStoreState } from '../runtime/RuntimeProvider';
 import { useNow } from '../store/clockStore';
-import { useSnapshot } from '../store/snapshotStore';
+import { useSnapshot, useSyncFailure } from '../store/snapshotStore';
 import {
   runDownload,
   runDownloadIfDue,
@@ -26,6 +26,7 @@ export function useScreenDownload(download: ScreenDownload): DownloadStatus {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
   const snapshot = useSnapshot();
+  const syncFailure = useSyncFailure();
   const now = useNow();
   const state = useStoreState(screenDownloadsStore, (states) => states[download.key]);
 
@@ -34,7 +35,7 @@ export function useScreenDownload(download: ScreenDownload): DownloadStatus {
     const runIfDue = (): void => void runDownloadIfDue(runtime, download);
     runIfDue();
     return runtime.services.connectivity.onChange(runIfDue);
-  }, [runtime, download, isFocused, snapshot, now]);
+  }, [runtime, download, isFocused, snapshot, syncFailure, now]);
 
   return {
     isLoading: state?.isLoading ?? false,

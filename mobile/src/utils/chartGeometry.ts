@@ -18,10 +18,12 @@ export interface ChartVertex {
 const TICK_STEPS_MILLI = [10, 20, 50, 100, 200, 500, 1000];
 const LARGEST_TICK_STEP_MILLI = 2000;
 const MAX_INTERVAL_COUNT = 4;
+const BASELINE_CLEARANCE_MILLI = 4;
 
 /** Returns round ticks that enclose the prices, with the lowest price clear of the baseline. */
 export function buildPriceAxis(lowestMilli: number, highestMilli: number): PriceAxis {
-  const getBottom = (step: number): number => (Math.ceil(lowestMilli / step) - 1) * step;
+  const getBottom = (step: number): number =>
+    Math.floor((lowestMilli - BASELINE_CLEARANCE_MILLI) / step) * step;
   const countIntervals = (step: number): number =>
     Math.max(2, Math.ceil((highestMilli - getBottom(step)) / step));
 

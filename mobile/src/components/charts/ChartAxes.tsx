@@ -9,6 +9,9 @@ import type { PriceAxis } from '../../utils/chartGeometry';
 import { getSeriesDate, type DailySeries } from '../../utils/dailySeries';
 import { AppText } from '../ui/AppText';
 
+/** In days. A longer series is labelled by month. */
+const MAX_DAY_LABEL_RANGE = 180;
+
 /** Each label is twice the plot's padding in height, which centres it on its grid line. */
 export function PriceAxisLabels({ axis }: { axis: PriceAxis }): ReactElement {
   const { locale } = useFormatter();
@@ -32,9 +35,10 @@ export function PriceAxisLabels({ axis }: { axis: PriceAxis }): ReactElement {
 /** The first, middle and last days. A cached series ends on its own date, not on "today". */
 export function DateAxisLabels({ series }: { series: DailySeries }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const now = useNow();
+  const { formatDatePattern } = useFormatter();
+  const today = toParisDate(useNow());
   const lastIndex = series.pricesMilli.length - 1;
+  const pattern = series.pricesMilli.length > MAX_DAY_LABEL_RANGE ? 'MMM YYYY' : 'D MMM';
   const labels = [
     { dayIndex: 0, alignmentClass: 'text-left' },
     { dayIndex: Math.round(lastIndex / 2), alignmentClass: 'text-center' },
@@ -51,7 +55,7 @@ export function DateAxisLabels({ series }: { series: DailySeries }): ReactElemen
             color="textSecondary"
             className={`flex-1 ${alignmentClass}`}
           >
-            {date === toParisDate(now) ? t('statistics.chart.today') : formatDate(date, now)}
+            {date === today ? t('statistics.chart.today') : formatDatePattern(date, pattern)}
           </AppText>
         );
       })}

@@ -36,7 +36,7 @@ export function ChartCursor({ series, dayIndex, scale }: ChartCursorProps): Reac
           style={{ left: x, top: scale.toY(priceMilli) }}
         />
       )}
-      <View className="absolute inset-x-0 bottom-full flex-row">
+      <View className="absolute inset-x-0 bottom-full -mb-1.5 flex-row">
         <View style={{ flexGrow: x }} />
         <View className="shrink rounded-small bg-text-primary px-2.5 py-1">
           <AppText variant="captionStrong" color="surface" isTabular>

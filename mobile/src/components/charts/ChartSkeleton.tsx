@@ -7,7 +7,7 @@ import { SkeletonBlock } from '../ui/Skeleton';
 export function ChartSkeleton(): ReactElement {
   return (
     <View className="gap-3">
-      <SkeletonBlock className="h-[153px]" />
+      <SkeletonBlock className="h-[161px]" />
       <View className="flex-row gap-8">
         <SkeletonBlock className="h-10 flex-1" />
         <SkeletonBlock className="h-10 flex-1" />

@@ -85,7 +85,7 @@ export function SeriesChart({ subject, series, summary, shape }: SeriesChartProp
 
   return (
     <View accessible role="img" aria-label={spokenSummary}>
-      <View className="-ml-1.5 flex-row">
+      <View className="-ml-1.5 mt-2 flex-row">
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             testID="chart-plot"

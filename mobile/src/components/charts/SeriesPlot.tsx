@@ -1,10 +1,25 @@
 import { memo, useId, type ReactElement } from 'react';
-import Svg, { Circle, Defs, G, Line, LinearGradient, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Path,
+  Stop,
+  type PathProps,
+} from 'react-native-svg';
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
+import { Area } from 'victory-native/lib/components/victory-primitives/area';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { buildVertices, type ChartScale, type ChartShape } from '../../utils/chartGeometry';
 import type { DailySeries, DayPrice } from '../../utils/dailySeries';
+
+/** Replaces Victory's path, which passes accessibility props that react-native-svg does not support. */
+function DecorativePath({ d, style }: { d?: string; style?: PathProps }): ReactElement {
+  return <Path d={d} {...style} />;
+}
 
 interface SeriesPlotProps {
   series: DailySeries;
@@ -44,6 +59,7 @@ export const SeriesPlot = memo(function SeriesPlot({
       <VictoryArea
         standalone={false}
         groupComponent={<G />}
+        dataComponent={<Area pathComponent={<DecorativePath />} />}
         width={width}
         height={height}
         padding={padding}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import { useLastNavigationAppId } from '../../store/directionsStore';
 import { listInstalledApps, type NavigationApp } from '../../utils/navigationApps';
-import { formatAddressUnderTitle } from '../../utils/stationAddress';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { NavigationAppList } from './NavigationAppList';
@@ -40,7 +39,7 @@ export function DirectionsButton({ station, className }: DirectionsButtonProps):
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('directions.title')}
-        subtitle={`${getStationTitle(station)} · ${formatAddressUnderTitle(station)}`}
+        subtitle={`${getStationTitle(station)} · ${station.city}`}
       >
         <NavigationAppList station={station} apps={apps} onOpened={() => setIsOpen(false)} />
       </Sheet>

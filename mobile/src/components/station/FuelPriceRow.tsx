@@ -75,7 +75,7 @@ export function FuelPriceRow({
       }}
       className="px-3 py-2 active:opacity-70"
     >
-      <View className="min-h-7 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'textPrimary'}>
           {formatFuel(fuel)}
         </AppText>
@@ -84,7 +84,7 @@ export function FuelPriceRow({
         ) : (
           <PriceText
             euros={price}
-            variant={isSelected ? 'heading' : 'price'}
+            variant={isSelected ? 'title' : 'price'}
             color={isCurrent ? 'textPrimary' : 'textSecondary'}
           />
         )}

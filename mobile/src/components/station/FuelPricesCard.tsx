@@ -52,10 +52,14 @@ export function FuelPricesCard({
           const isSelected = fuelPrice.fuel === selectedFuel;
           const previousFuel = fuelPrices[rowIndex - 1]?.fuel;
           const hasDivider = !isSelected && rowIndex > 0 && previousFuel !== selectedFuel;
+          // A tint would hide the grey badge and button of a fuel that is out of stock.
+          const selectedClass = fuelPrice.outOfStock
+            ? 'border-accent bg-transparent'
+            : 'border-transparent bg-accent-container';
           return (
             <View
               key={fuelPrice.fuel}
-              className={`rounded-button ${isSelected ? 'bg-accent-container' : 'bg-transparent'}`}
+              className={`rounded-button border ${isSelected ? selectedClass : 'border-transparent bg-transparent'}`}
             >
               <Divider className={`mx-3 ${hasDivider ? 'opacity-100' : 'opacity-0'}`} />
               <FuelPriceRow

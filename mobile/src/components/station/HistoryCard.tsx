@@ -1,4 +1,4 @@
-import type { FuelCode } from '@centilitre/domain';
+import { toEuros, type FuelCode } from '@centilitre/domain';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -12,7 +12,12 @@ import { useNow } from '../../store/clockStore';
 import { useCachedHistory } from '../../store/seriesCacheStore';
 import { defineHistoryDownload } from '../../sync/seriesDownloads';
 import { useIsLargeText } from '../../theme/layout';
-import { summarizeSeries, takeLastDays, type DailySeries } from '../../utils/dailySeries';
+import {
+  getSeriesDate,
+  summarizeSeries,
+  takeLastDays,
+  type DailySeries,
+} from '../../utils/dailySeries';
 import { ChartSkeleton } from '../charts/ChartSkeleton';
 import { SeriesChart } from '../charts/SeriesChart';
 import { AppText } from '../ui/AppText';
@@ -34,7 +39,7 @@ interface HistoryChartProps {
 
 function HistoryChart({ fuel, fullSeries, dayCount }: HistoryChartProps): ReactElement {
   const { t } = useTranslation();
-  const { formatFuel } = useFormatter();
+  const { formatDatePattern, formatFuel, formatPrice } = useFormatter();
   const series = useMemo(() => takeLastDays(fullSeries, dayCount), [fullSeries, dayCount]);
   const summary = useMemo(() => summarizeSeries(series), [series]);
   if (!summary) {
@@ -48,14 +53,20 @@ function HistoryChart({ fuel, fullSeries, dayCount }: HistoryChartProps): ReactE
     );
   }
 
-  const isSinglePoint = summary.pointCount === 1;
+  const note =
+    summary.pointCount === 1
+      ? t('station.history.singlePoint', {
+          price: formatPrice(toEuros(summary.last.priceMilli)),
+          date: formatDatePattern(getSeriesDate(series, summary.last.dayIndex), 'D MMMM'),
+        })
+      : summary.hasGap && t('station.history.gaps');
   const subject = t('station.history.subject', { fuel: formatFuel(fuel) });
   return (
     <>
       <SeriesChart subject={subject} series={series} summary={summary} shape="steps" />
-      {(isSinglePoint || summary.hasGap) && (
+      {note !== false && (
         <AppText variant="caption" color="textSecondary">
-          {t(isSinglePoint ? 'station.history.singlePoint' : 'station.history.gaps')}
+          {note}
         </AppText>
       )}
     </>

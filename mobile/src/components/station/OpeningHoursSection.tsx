@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../store/clockStore';
+import { useIsLargeText } from '../../theme/layout';
 import { isStationInactive } from '../../utils/stationState';
 import { AppText } from '../ui/AppText';
 import { Card, Divider, SectionTitle } from '../ui/Card';
@@ -16,6 +17,7 @@ function DayRow({ dayHours }: { dayHours: DayHours }): ReactElement {
   const { t } = useTranslation();
   const { formatDatePattern } = useFormatter();
   const today = toParisTime(useNow());
+  const isLargeText = useIsLargeText();
   const { day, closed, ranges } = dayHours;
   const isToday = day === today.dayOfWeek;
   const dayName = formatDatePattern(addDays(today.date, day - today.dayOfWeek), 'dddd');
@@ -36,12 +38,12 @@ function DayRow({ dayHours }: { dayHours: DayHours }): ReactElement {
       aria-label={[dayName, isToday && t('station.hours.today'), ...lines]
         .filter(Boolean)
         .join(', ')}
-      className={`flex-row flex-wrap justify-between gap-x-3 rounded-button px-3 py-2 ${isToday ? 'bg-accent-container' : 'bg-transparent'}`}
+      className={`rounded-button px-3 py-2 ${isLargeText ? '' : 'flex-row flex-wrap justify-between gap-x-3'} ${isToday ? 'bg-accent-container' : 'bg-transparent'}`}
     >
       <AppText variant={variant} color={isToday ? 'accent' : 'textPrimary'} className="capitalize">
         {dayName}
       </AppText>
-      <View className="shrink items-end">
+      <View className={isLargeText ? '' : 'shrink items-end'}>
         {lines.map((line) => (
           <AppText key={line} variant={variant} color={isToday ? 'accent' : idleColor} isTabular>
             {line}

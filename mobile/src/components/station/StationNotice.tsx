@@ -1,12 +1,16 @@
-import { toParisDate, type Closure, type Station } from '@centilitre/domain';
+import { getStationTitle, toParisDate, type Closure, type Station } from '@centilitre/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../store/clockStore';
+import { buildFavorite } from '../../store/favoritesStore';
+import { useSnapshot } from '../../store/snapshotStore';
+import { findReplacement } from '../../utils/favoriteStatus';
+import { openStation } from '../../utils/navigation';
 import { Banner } from '../ui/Banner';
 
 function ClosureBanner({ closure }: { closure: Closure }): ReactElement | null {
@@ -36,15 +40,33 @@ function ClosureBanner({ closure }: { closure: Closure }): ReactElement | null {
   );
 }
 
-function DelistedBanner({ delistedAt }: { station: Station; delistedAt: number }): ReactElement {
+interface DelistedBannerProps {
+  station: Station;
+  delistedAt: number;
+}
+
+function DelistedBanner({ station, delistedAt }: DelistedBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDatePattern } = useFormatter();
+  const snapshot = useSnapshot();
+  const today = toParisDate(useNow());
+  const replacement = useMemo(
+    () =>
+      findReplacement(snapshot?.stations ?? [], buildFavorite(station), new Set(), today)?.station,
+    [snapshot, station, today],
+  );
   const date = formatDatePattern(toParisDate(delistedAt), 'D MMMM YYYY');
   return (
     <Banner
       icon={MapPinOff}
       title={t('station.delisted.title')}
       message={t('station.delisted.message', { date })}
+      action={
+        replacement && {
+          label: t('station.delisted.action', { station: getStationTitle(replacement) }),
+          onPress: () => openStation(replacement.id),
+        }
+      }
     />
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FuelAverages } from '../../store/seriesCacheStore';
+import { useIsLargeText } from '../../theme/layout';
 import {
   getSeriesDate,
   summarizeSeries,
@@ -67,12 +68,20 @@ function TrendHeadline({ fuel, series, stationCount }: FuelAverages): ReactEleme
 export function TrendCard({ averages }: { averages: FuelAverages }): ReactElement {
   const { t } = useTranslation();
   const { formatDatePattern, formatFuel } = useFormatter();
+  const isLargeText = useIsLargeText();
   const [dayCount, setDayCount] = useState(DEFAULT_RANGE_IN_DAYS);
   const series = useMemo(
     () => takeLastDays(trimLeadingGap(averages.series, MIN_CHART_DAY_COUNT), dayCount),
     [averages, dayCount],
   );
   const summary = useMemo(() => summarizeSeries(series), [series]);
+  const rangeOptions = RANGES_IN_DAYS.map((count) => {
+    if (count === HISTORY_RETENTION_DAYS)
+      return { value: count, label: t('statistics.range.year') };
+    const label = t('statistics.range.days', { count });
+    const shortLabel = t('statistics.range.shortDays', { count });
+    return { value: count, label: isLargeText ? shortLabel : label, accessibilityLabel: label };
+  });
 
   return (
     <Card className="gap-3 p-4">
@@ -101,13 +110,7 @@ export function TrendCard({ averages }: { averages: FuelAverages }): ReactElemen
       )}
       <SegmentedControl
         label={t('statistics.range.label')}
-        options={RANGES_IN_DAYS.map((count) => ({
-          value: count,
-          label:
-            count === HISTORY_RETENTION_DAYS
-              ? t('statistics.range.year')
-              : t('statistics.range.days', { count }),
-        }))}
+        options={rangeOptions}
         value={dayCount}
         onChange={setDayCount}
       />

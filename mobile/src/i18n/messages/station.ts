@@ -50,12 +50,13 @@ export const stationMessages = defineMessages({
     history: {
       title: 'Historique',
       subject: 'Historique {{fuel}}',
-      singlePoint: 'Un seul relevé sur cette période.',
+      singlePoint: 'Un seul relevé\u00a0: {{price}}\u00a0€/L, le {{date}}.',
       emptyTitle: 'Pas d’historique',
       emptyMessage: 'Aucun prix relevé pour ce carburant sur ces {{count}}\u00a0jours.',
       gaps: 'Les jours sans prix, en cas de rupture par exemple, restent vides.',
       cached: 'Hors ligne — historique {{from}}',
-      offlineMessage: 'Connectez-vous pour le consulter. Il restera ensuite disponible hors ligne.',
+      offlineMessage:
+        'Il faut du réseau pour le télécharger. Il restera ensuite disponible hors ligne.',
       unavailableTitle: 'Historique indisponible',
     },
     hours: {
@@ -152,7 +153,7 @@ export const stationMessages = defineMessages({
     history: {
       title: 'History',
       subject: '{{fuel}} history',
-      singlePoint: 'Only one price in this period.',
+      singlePoint: 'Only one price: €{{price}}/L, on {{date}}.',
       emptyTitle: 'No history',
       emptyMessage: 'No price was recorded for this fuel in these {{count}}\u00a0days.',
       gaps: 'Days without a price, such as during a shortage, are left blank.',

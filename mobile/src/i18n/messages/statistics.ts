@@ -8,7 +8,7 @@ export const statisticsMessages = defineMessages({
     stationCount_one: '{{countText}}\u00a0station',
     stationCount_other: '{{countText}}\u00a0stations',
     noAverage: 'pas de moyenne ce jour-là',
-    availableSince: 'Les moyennes sont disponibles depuis le {{date}}.',
+    availableSince: 'Données disponibles depuis le {{date}}.',
     allFuels: 'Tous les carburants',
     allFuelsWithChange: 'Tous les carburants · évolution sur 7\u00a0jours',
     method:
@@ -18,7 +18,7 @@ export const statisticsMessages = defineMessages({
     emptyMessage: 'Les moyennes apparaîtront dès les premiers prix relevés.',
     unavailableTitle: 'Tendances indisponibles',
     offlineMessage:
-      'Connectez-vous pour les consulter. Elles resteront ensuite disponibles hors ligne.',
+      'Il faut du réseau pour les télécharger. Elles resteront ensuite disponibles hors ligne.',
     change: {
       badge: '{{change}} en 7\u00a0jours',
       stable: 'stable',
