@@ -20,7 +20,12 @@ const PROGRESS_STEP_PERCENT = 10;
 type Command = (database: Database) => Promise<unknown>;
 
 async function runNameImport(database: Database, filePath: string): Promise<void> {
-  const { nameCount, skippedRowCount, changedStationCount } = await importNames(database, filePath);
+  const { nameCount, skippedRowCount, invalidIds, changedStationCount } = await importNames(
+    database,
+    filePath,
+  );
+  for (const id of invalidIds)
+    console.error(`Skipped the row with the invalid id ${JSON.stringify(id)}.`);
   console.log(
     `Imported names for ${nameCount} stations (${changedStationCount} changed in the snapshot); ` +
       `skipped ${skippedRowCount} rows without a station id or a label.`,

@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { addDays, FUEL_CODES, toParisDate, type FuelCode, type IsoDate } from '@centilitre/domain';
+import {
+  addDays,
+  FUEL_CODES,
+  getParisDayStart,
+  toParisDate,
+  type FuelCode,
+  type IsoDate,
+} from '@centilitre/domain';
 
 import type { Clock } from '../clock';
 import type { Database, DatabaseTransaction } from '../database/connection';
@@ -12,12 +19,18 @@ import { listDayEnds } from './finishedDays';
 import {
   getFirstRetainedDate,
   readNationalAverages,
+  readPricesOfDay,
   writeNationalAverages,
   writeStationHistory,
   type DailyAverage,
   type PriceSeries,
 } from './historyStore';
-import { listDayPrices, parseTimelines, type PriceTimeline } from './priceTimelines';
+import {
+  listDayPrices,
+  parseTimelines,
+  prependOpeningPrice,
+  type PriceTimeline,
+} from './priceTimelines';
 import { attachPreviousDayPrices, computeAverage } from './recordHistory';
 
 /** An annual file is about 380 MB. */
@@ -75,6 +88,21 @@ function findDateRange(timelines: readonly PriceTimeline[], today: IsoDate): Dat
   };
 }
 
+/** An annual file lacks the prices in force on 1 January, which the stored history may have. */
+async function applyOpeningPrices(
+  transaction: DatabaseTransaction,
+  timelines: readonly PriceTimeline[],
+  startDate: IsoDate,
+): Promise<PriceTimeline[]> {
+  const stationIds = timelines.map((timeline) => timeline.stationId);
+  const pricesByStation = await readPricesOfDay(transaction, stationIds, addDays(startDate, -1));
+  const startAt = getParisDayStart(startDate);
+  return timelines.map((timeline) => {
+    const priceMilli = pricesByStation.get(timeline.stationId)?.[timeline.fuel];
+    return priceMilli ? prependOpeningPrice(timeline, priceMilli, startAt) : timeline;
+  });
+}
+
 /** Returns, for each day, the prices that count in its median or average. */
 function groupCurrentPrices(
   timelines: readonly PriceTimeline[],
@@ -91,7 +119,7 @@ function groupCurrentPrices(
   return days.map(({ pricesMilli, count }) => pricesMilli.subarray(0, count));
 }
 
-/** A series starts at its first price: the days before it may hold last year's price. */
+/** A series starts at its first known price, so the stored days before it are kept. */
 function* listSeries(
   timelines: readonly PriceTimeline[],
   startDate: IsoDate,
@@ -117,7 +145,8 @@ async function writeFuelHistory(
   allTimelines: readonly PriceTimeline[],
   { startDate, endDate }: DateRange,
 ): Promise<DailyAverage[]> {
-  const timelines = allTimelines.filter((timeline) => timeline.fuel === fuel);
+  const fuelTimelines = allTimelines.filter((timeline) => timeline.fuel === fuel);
+  const timelines = await applyOpeningPrices(transaction, fuelTimelines, startDate);
   const dayEnds = listDayEnds(startDate, addDays(endDate, 1));
   const medians = groupCurrentPrices(timelines, dayEnds, []).map(computeReferenceMedian);
   await writeStationHistory(transaction, listSeries(timelines, startDate, dayEnds, medians));

@@ -1,4 +1,4 @@
-import { FUEL_CODES, isStale, type FuelCode } from '@centilitre/domain';
+import { FUEL_CODES, isStale, STALE_AGE_MS, type FuelCode } from '@centilitre/domain';
 
 import { parseClosures, parsePrices, parseShortages } from '../feed/feedEntries';
 import type { StationElement } from '../feed/parseFeed';
@@ -52,6 +52,23 @@ export function parseTimelines(
       ),
     };
   });
+}
+
+/**
+ * Starts `timeline` with the price in force at `startAt`. The time of that price is unknown, so it
+ * is dated as stale, which keeps it out of the averages.
+ */
+export function prependOpeningPrice(
+  timeline: PriceTimeline,
+  priceMilli: number,
+  startAt: number,
+): PriceTimeline {
+  if (timeline.updateTimes[0]! < startAt) return timeline;
+  return {
+    ...timeline,
+    updateTimes: Float64Array.of(startAt - STALE_AGE_MS, ...timeline.updateTimes),
+    pricesMilli: Uint16Array.of(priceMilli, ...timeline.pricesMilli),
+  };
 }
 
 /** An interruption lasts until its declared end or the next price. */

@@ -13,6 +13,8 @@ const DELIMITERS = [',', ';', '\t'];
 export interface NamesFile {
   names: StationName[];
   skippedRowCount: number;
+  /** The non-empty id cells of skipped rows that hold no station id. */
+  invalidIds: string[];
 }
 
 async function readUtf8File(filePath: string): Promise<string> {
@@ -65,12 +67,15 @@ function scoreLabels({ brand, name }: StationLabels): number {
 /** Of several rows for one station, keeps the most complete. */
 export async function readNamesFile(filePath: string): Promise<NamesFile> {
   const namesById = new Map<string, StationName>();
+  const invalidIds: string[] = [];
   let skippedRowCount = 0;
 
   for (const row of parseRows(await readUtf8File(filePath))) {
     const { brand = '', name = '', operator = '' } = row;
     const labels = resolveStationLabels({ brand, name, operator });
-    const stationIds = parseStationIds(row[normalizeColumnName(ID_COLUMN)] ?? '');
+    const idText = row[normalizeColumnName(ID_COLUMN)] ?? '';
+    const stationIds = parseStationIds(idText);
+    if (idText !== '' && stationIds.length === 0) invalidIds.push(idText);
     if (stationIds.length === 0 || scoreLabels(labels) === 0) {
       skippedRowCount++;
       continue;
@@ -82,6 +87,12 @@ export async function readNamesFile(filePath: string): Promise<NamesFile> {
       }
     }
   }
-  if (namesById.size === 0) throw new Error(`no row has both a ${ID_COLUMN} and a label`);
-  return { names: [...namesById.values()], skippedRowCount };
+  if (namesById.size === 0) {
+    throw new Error(
+      invalidIds.length > 0
+        ? `${ID_COLUMN} must be digits only, received ${invalidIds[0]}`
+        : `no row has both a ${ID_COLUMN} and a label`,
+    );
+  }
+  return { names: [...namesById.values()], skippedRowCount, invalidIds };
 }

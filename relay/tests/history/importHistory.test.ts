@@ -137,6 +137,24 @@ test("keeps another year's days", async () => {
   expect(await relay.getHistory()).toMatchObject({ '2025-12-31': 1.6, '2026-10-10': 1.85 });
 });
 
+test("carries last year's final price to the first update of the year", async () => {
+  const relay = await createImportingRelay();
+  await relay.importZip(
+    await buildFeedZip([buildDieselStation(1.6, '2025-12-31 08:00')], 'annual'),
+  );
+  await relay.importZip(
+    await buildAnnualZip(
+      buildDieselStation(1.5, '2026-01-03 08:00'),
+      ...buildOtherStations(1, '2026-01-01 00:01'),
+    ),
+  );
+  expect(await relay.getHistory()).toMatchObject({
+    '2026-01-01': 1.6,
+    '2026-01-02': 1.6,
+    '2026-01-03': 1.5,
+  });
+});
+
 test('reports progress to the end of both stages', async () => {
   const relay = await createImportingRelay();
   const fractions = {};

@@ -30,6 +30,10 @@ describe('file', () => {
     expect((await readNames(`${CSV},Esso,,,`)).skippedRowCount).toBe(1);
   });
 
+  test('lists an invalid id', async () => {
+    expect((await readNames(`${CSV}n/a,Esso,,,`)).invalidIds).toEqual(['n/a']);
+  });
+
   test('keeps the most complete row of a station', async () => {
     const { names } = await readNames(`${CSV}${STATION_ID},,Garage Roy,,`);
     expect(names).toMatchObject([EXPECTED_LABELS]);
@@ -44,6 +48,7 @@ describe('file', () => {
     ['id,brand,name\n1,Esso,', 'no ref:FR:prix-carburants column'],
     ['ref:FR:prix-carburants,name\n1,Esso', 'no brand column'],
     [HEADER, 'no row has'],
+    [`${HEADER}\n3.5E+07,Esso,,,`, 'must be digits only, received 3.5E+07'],
     [Buffer.from(CSV, 'latin1'), 'not UTF-8'],
   ])('rejects a bad file with a message (%#)', async (content, expectedMessage) => {
     await expect(readNames(content)).rejects.toThrow(expectedMessage);
