@@ -97,11 +97,18 @@ describe('Android', () => {
 describe('iOS', () => {
   const readPlist = async (name) => parsePlist(await readProjectFile(`ios/Centilitre/${name}`));
 
-  test('asks for foreground location only', async () => {
+  test('asks for no background, motion or tracking permission', async () => {
     const keys = Object.keys(await readPlist('Info.plist'));
     expect(keys.filter((key) => /UsageDescription|UIBackgroundModes/.test(key))).toEqual([
+      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
     ]);
+  });
+
+  // Expo applies the development client's plugin whenever any workspace installs it.
+  test('strips the local network request from a release build', async () => {
+    const project = await readProjectFile('ios/Centilitre.xcodeproj/project.pbxproj');
+    expect(project).toContain('Strip Local Network Keys for Release');
   });
 
   test.each([
