@@ -116,7 +116,7 @@ test.each([
   [5, 8, 10],
   [5, 18, 20],
   [10, 120, 50],
-  [10, undefined, 50],
+  [10, Infinity, 50],
   [50, 120, null],
 ])('from %s km, a station at %s km suggests a radius of %s', (radiusKm, distanceKm, expected) => {
   expect(suggestWiderRadius(radiusKm, distanceKm)).toBe(expected);

@@ -2,10 +2,10 @@ import { DAY_MS } from '@centilitre/domain';
 import { expect } from '@playwright/test';
 
 import { FIXTURE_NOW } from '../../dev/fixtures/stations';
-import { PALETTES } from '../../mobile/src/theme/tokens';
 import { buildFeedStation } from '../support/feedStations';
 import { test } from '../support/fixtures';
 
+const SECONDARY_TEXT_GREY = 'rgb(89, 100, 110)';
 const EIGHT_DAYS_AGO = FIXTURE_NOW - 8 * DAY_MS;
 const MORNING_ONLY = { hasAutomatedPump: false, days: Array(7).fill({ ranges: ['07.00-12.00'] }) };
 
@@ -26,11 +26,6 @@ function listRowTitles(page) {
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
         .map((row) => row.ariaLabel.split(',')[0]),
     );
-}
-
-function toCssColor(hexColor) {
-  const channels = hexColor.match(/\w\w/g).map((channel) => parseInt(channel, 16));
-  return `rgb(${channels.join(', ')})`;
 }
 
 test('the first row is the lowest open, in-stock, recent SP98 price within 10 km', async ({
@@ -70,10 +65,7 @@ test('an eight-day-old E10 price is greyed out and is not the cheapest', async (
   await expect.poll(() => listRowTitles(page)).toEqual(['Rue Attendue', 'Rue Ancienne']);
   const staleRow = page.getByRole('button', { name: /^Rue Ancienne/ });
   await expect(staleRow).toContainText('may be outdated');
-  await expect(staleRow.getByText('1.600')).toHaveCSS(
-    'color',
-    toCssColor(PALETTES.light.textSecondary),
-  );
+  await expect(staleRow.getByText('1.600')).toHaveCSS('color', SECONDARY_TEXT_GREY);
 });
 
 test('offline and without location, a searched town is compared and remembered', async ({

@@ -46,7 +46,7 @@ export function findNearestOffers(
  * Returns the smallest radius above `radiusKm` that reaches `distanceKm`, or else the largest.
  * Returns null when `radiusKm` is the largest.
  */
-export function suggestWiderRadius(radiusKm: RadiusKm, distanceKm = Infinity): RadiusKm | null {
+export function suggestWiderRadius(radiusKm: RadiusKm, distanceKm: number): RadiusKm | null {
   const widerOptions = RADIUS_OPTIONS_KM.filter((option) => option > radiusKm);
   return widerOptions.find((option) => option >= distanceKm) ?? widerOptions.at(-1) ?? null;
 }

@@ -123,7 +123,7 @@ describe('filters', () => {
   test.each([
     ['checkbox', 'Shell', ['Shell']],
     ['switch', '24/7 pump', ['Esso', 'Shell']],
-    ['radio', 'On motorway', ['Esso']],
+    ['radio', 'Motorway', ['Esso']],
     ['radio', 'Off motorway', ['Avia', 'Shell']],
     ['checkbox', /toilets/i, ['Shell']],
   ])('the %s %s narrows the list', async (role, name, expectedBrands) => {

@@ -4,7 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLocationHint } from '../../hooks/useLocationHint';
 import { useRuntime } from '../../runtime/RuntimeProvider';
+import { useCenter } from '../../store/centerStore';
 import { updatePreferences, usePreference } from '../../store/preferencesStore';
 import { ActiveFilters } from '../filters/ActiveFilters';
 import { FilterSheetButton } from '../filters/FilterSheetButton';
@@ -50,10 +52,13 @@ function RadiusAndSortControls(): ReactElement {
 /** The title, and everything that defines the comparison. */
 export const CompareControls = memo(function CompareControls(): ReactElement {
   const { t } = useTranslation();
+  const locationHint = useLocationHint();
+  // On a small phone, these controls would push the ways to choose a centre out of sight.
+  const lacksCenter = useCenter() === null && locationHint !== null;
   return (
     <>
       <View className="px-4">
-        <View className="-mb-4">
+        <View className="-mb-2">
           <ScreenTitle title={t('common.tabs.compare')}>
             <IconButton
               icon={Search}
@@ -67,7 +72,7 @@ export const CompareControls = memo(function CompareControls(): ReactElement {
         <CenterSelector />
       </View>
       <FuelChipBar />
-      <RadiusAndSortControls />
+      {!lacksCenter && <RadiusAndSortControls />}
       <ActiveFilters />
     </>
   );

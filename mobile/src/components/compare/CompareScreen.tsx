@@ -34,6 +34,25 @@ function CompareSectionTitle({ item }: { item: TitleItem }): ReactElement {
   return <SectionTitle title={mentionsFilters ? t('compare.filteredSection', { title }) : title} />;
 }
 
+function TabBarSpacer(): ReactElement {
+  return <View style={{ height: useTabContentInset() }} />;
+}
+
+function CompareFooter(): ReactElement {
+  const { t } = useTranslation();
+  const notice = useDataAgeNotice();
+  // A warning is already at the top of the list.
+  const parts = [notice?.isWarning === false && notice.text, t('compare.footer')];
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" className="py-4 text-center">
+        {parts.filter(Boolean).join(' · ')}
+      </AppText>
+      <TabBarSpacer />
+    </>
+  );
+}
+
 function ItemContent({ item }: { item: CompareItem }): ReactElement {
   switch (item.type) {
     case 'offer':
@@ -42,6 +61,8 @@ function ItemContent({ item }: { item: CompareItem }): ReactElement {
       return <CheapestCard offer={item.offer} comparison={item.comparison} />;
     case 'combineHint':
       return <CombineHint gainCount={item.gainCount} />;
+    case 'footer':
+      return <CompareFooter />;
     case 'title':
       return <CompareSectionTitle item={item} />;
   }
@@ -57,18 +78,6 @@ function renderItem({ item }: { item: CompareItem }): ReactElement {
 
 const getItemKey = (item: CompareItem): string => item.key;
 const getItemType = (item: CompareItem): string => item.type;
-
-function CompareFooter(): ReactElement {
-  const { t } = useTranslation();
-  const notice = useDataAgeNotice();
-  // A warning is already at the top of the list.
-  const parts = [notice?.isWarning === false && notice.text, t('compare.footer')];
-  return (
-    <AppText variant="caption" color="textSecondary" className="p-4 text-center">
-      {parts.filter(Boolean).join(' · ')}
-    </AppText>
-  );
-}
 
 export function CompareScreen(): ReactElement {
   const result = useComparison();
@@ -90,7 +99,6 @@ export function CompareScreen(): ReactElement {
         getItemType={getItemType}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={usePullToRefresh()}
-        contentContainerStyle={{ paddingBottom: useTabContentInset() }}
         ListHeaderComponent={
           <>
             <CompareControls />
@@ -109,7 +117,7 @@ export function CompareScreen(): ReactElement {
             </View>
           </>
         }
-        ListFooterComponent={items.length > 0 ? CompareFooter : null}
+        ListEmptyComponent={TabBarSpacer}
       />
     </Screen>
   );

@@ -22,9 +22,10 @@ export function EmptyComparison({ comparison, alternatives }: EmptyComparisonPro
   const { t } = useTranslation();
   const runtime = useRuntime();
   const radiusKm = usePreference('radiusKm');
-  const { filteredOutCount, nearestSeller, nearestEligible } = alternatives;
+  const { filteredOutCount, nearestEligible } = alternatives;
   const isFiltered = filteredOutCount > 0;
-  const widerRadiusKm = suggestWiderRadius(radiusKm, nearestEligible?.distanceKm);
+  const distanceKm = nearestEligible?.distanceKm ?? Infinity;
+  const widerRadiusKm = suggestWiderRadius(radiusKm, distanceKm);
 
   function describeCause(): { title: string; message?: string } {
     if (isFiltered) {
@@ -52,9 +53,7 @@ export function EmptyComparison({ comparison, alternatives }: EmptyComparisonPro
           widerRadiusKm !== null && (
             <Button
               label={t('compare.empty.widen', { radiusKm: widerRadiusKm })}
-              variant={
-                nearestSeller && nearestSeller.distanceKm <= widerRadiusKm ? 'primary' : 'secondary'
-              }
+              variant={distanceKm <= widerRadiusKm ? 'primary' : 'secondary'}
               onPress={() => updatePreferences(runtime, { radiusKm: widerRadiusKm })}
             />
           )

@@ -32,7 +32,8 @@ export type CompareItem =
   | OfferItem
   | { type: 'cheapest'; key: string; offer: NearbyOffer; comparison: Comparison }
   | { type: 'combineHint'; key: string; gainCount: number }
-  | TitleItem;
+  | TitleItem
+  | { type: 'footer'; key: string };
 
 function buildSection(
   name: SectionName,
@@ -94,5 +95,7 @@ export function buildCompareItems(result: ComparisonResult): CompareItem[] {
     buildSection('outdated', comparison.outdated),
     buildSection('outOfStock', comparison.outOfStock),
     buildSection('closed', comparison.closed),
+    // As an item, the footer lets `scrollToIndex` lift the last rows above the tab bar.
+    { type: 'footer', key: 'footer' },
   );
 }

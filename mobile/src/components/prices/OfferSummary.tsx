@@ -110,6 +110,8 @@ export function OfferSummary({
   const time = describePriceTime(offer, formatter, now);
   const rankingNote = (status === 'eligible' && priceNote) || time;
   const caption = joinParts([fuelName, !isPriceDoubtful && rankingNote]);
+  // The start of a shortage wraps under its badge, and leaves the width to the station.
+  const captionClass = status === 'outOfStock' ? 'max-w-24 text-right' : 'text-right';
 
   const spokenPrice =
     priceMilli !== null &&
@@ -179,7 +181,7 @@ export function OfferSummary({
             <AppText
               variant="caption"
               color="textSecondary"
-              className={isLargeText ? '' : 'text-right'}
+              className={isLargeText ? '' : captionClass}
             >
               {caption}
             </AppText>

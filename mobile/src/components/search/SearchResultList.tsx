@@ -32,7 +32,7 @@ function StationResultRow({ result, onPress }: StationResultRowProps): ReactElem
   // A recent search can outlive its station.
   const station = useStation(result.stationId);
   const distance = center && formatDistance(computeDistanceKm(center, result));
-  const details = [station && formatAddressUnderTitle(station), distance];
+  const details = [distance, station && formatAddressUnderTitle(station)];
   return (
     <ListRow
       label={station ? getStationTitle(station) : result.label}
