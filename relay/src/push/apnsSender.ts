@@ -85,9 +85,9 @@ export function createApnsSender(config: ApnsConfig): PlatformSender {
     const provider = providers[message.apnsEnvironment];
     const notification = buildNotification(message, config.topic);
     // After a 500, the library waits for its session to close, forever if that is already destroyed.
-    let timer: NodeJS.Timeout | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<Failure>((resolve) => {
-      timer = setTimeout(resolve, SEND_TIMEOUT_MS, { error: new Error('session did not close') });
+      timer = setTimeout(() => resolve({ error: new Error('send timed out') }), SEND_TIMEOUT_MS);
     });
     const failure = provider.send(notification, message.pushToken).then(({ failed }) => failed[0]);
     return Promise.race([failure, timeout]).finally(() => clearTimeout(timer));

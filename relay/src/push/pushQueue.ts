@@ -1,5 +1,4 @@
-import type { Selectable } from 'kysely';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 
 import type { AlertTables } from '../alerts/tables';
 import type { Database, DatabaseTransaction } from '../database/connection';
@@ -30,15 +29,15 @@ export async function claimDuePushes(
   const duePushes = transaction
     .selectFrom('queuedPush')
     .innerJoin('subscription', 'subscription.id', 'queuedPush.subscriptionId')
-    .where('queuedPush.platform', '=', platform)
-    .where(IS_DUE)
-    .orderBy('nextAttemptAt');
+    .where(IS_DUE);
 
   await sql`set local idle_in_transaction_session_timeout = ${sql.lit(CLAIM_TIMEOUT)}`.execute(
     transaction,
   );
+  // Unordered: the statistics lag behind a burst, so an order would join the whole queue each time.
   const lockedRows = await duePushes
     .select('queuedPush.id')
+    .where('queuedPush.platform', '=', platform)
     .limit(BATCH_SIZE)
     .forNoKeyUpdate('subscription')
     .skipLocked()

@@ -6,7 +6,6 @@ import { loadPushConfig } from '../../src/push/pushConfig';
 import type { PushMessage, PushSender } from '../../src/push/pushSender';
 
 export const test = baseTest.extend<{ providers: PushProviders; sender: PushSender }>({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from this pattern.
   providers: async ({}, provide) => {
     const providers = await startPushProviders();
     await provide(providers);
