@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../../theme/layout';
 import { navigateBack } from '../../utils/navigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -27,10 +28,11 @@ interface ScreenTitleProps {
 
 /** The large title. It goes inside the scrolling content, which supplies the side margins. */
 export function ScreenTitle({ title, subtitle, children }: ScreenTitleProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="py-3">
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText role="heading" variant="title" className="shrink">
+        <AppText role="heading" variant={isLargeText ? 'heading' : 'title'} className="shrink">
           {title}
         </AppText>
         <View className="flex-row gap-2">{children}</View>
