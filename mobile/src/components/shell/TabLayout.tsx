@@ -54,14 +54,17 @@ function TabButton({ icon, label, isFocused, onPress }: TabButtonProps): ReactEl
 
 export function TabLayout(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const capsuleStyle = {
     position: 'absolute',
     left: CAPSULE_MARGIN,
     right: CAPSULE_MARGIN,
     bottom: useTabCapsuleOffset(),
     height: TAB_CAPSULE_HEIGHT,
-    padding: 5,
+    padding: 4,
+    // In the dark theme a shadow does not separate the capsule from the cards beneath it.
+    borderWidth: 1,
+    borderColor: scheme === 'dark' ? colors.border : colors.surface,
     borderRadius: RADII.full,
     backgroundColor: colors.surface,
     ...FLOATING_SHADOW,
