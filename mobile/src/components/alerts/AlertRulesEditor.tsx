@@ -3,7 +3,7 @@ import {
   FUEL_CODES,
   HOUR_MS,
   type FuelCode,
-  type Station,
+  type PricesByFuel,
 } from '@centilitre/domain';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Check from 'lucide-react-native/icons/check';
@@ -27,10 +27,16 @@ import { FuelRuleCard } from './FuelRuleCard';
 interface AlertRulesEditorProps {
   /** Not in the list yet when the station is not starred: its first rule adds it. */
   favorite: Favorite;
-  station: Station | undefined;
+  prices: PricesByFuel;
+  /** False for a closed or delisted station, whose last prices no longer apply. */
+  showsPrices: boolean;
 }
 
-export function AlertRulesEditor({ favorite, station }: AlertRulesEditorProps): ReactElement {
+export function AlertRulesEditor({
+  favorite,
+  prices,
+  showsPrices,
+}: AlertRulesEditorProps): ReactElement {
   const { t } = useTranslation();
   const { formatFuel } = useFormatter();
   const { saveRules } = useAlertActions();
@@ -39,7 +45,6 @@ export function AlertRulesEditor({ favorite, station }: AlertRulesEditorProps): 
   const { rules } = favorite;
 
   const hasRule = (fuel: FuelCode): boolean => rules.some((rule) => rule.fuel === fuel);
-  const prices = station?.prices ?? {};
   const areFuelsUnknown = Object.keys(prices).length === 0;
   const fuels = FUEL_CODES.filter((fuel) => areFuelsUnknown || fuel in prices || hasRule(fuel));
   const emptyMessages = [t('alerts.empty.message'), !isStarred && t('alerts.empty.addsFavorite')];
@@ -73,7 +78,7 @@ export function AlertRulesEditor({ favorite, station }: AlertRulesEditorProps): 
           key={rule.fuel}
           stationId={favorite.stationId}
           rule={rule}
-          fuelPrice={prices[rule.fuel]}
+          fuelPrice={showsPrices ? prices[rule.fuel] : undefined}
           onChange={(changes) => saveRules(favorite, updateRule(rules, rule.fuel, changes))}
         />
       ))}

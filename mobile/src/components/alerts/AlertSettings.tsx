@@ -44,12 +44,12 @@ export function AlertSettings({ favorite }: { favorite: Favorite }): ReactElemen
   const now = useNow();
   const { brand, title, subtitle } = getFavoriteTexts(favorite, station);
   const status = snapshot && getFavoriteStatus(snapshot, favorite.stationId, fuel, now);
-  const isStationSilent = status?.kind === 'delisted' || status?.kind === 'closed';
+  const isOperating = status?.kind !== 'delisted' && status?.kind !== 'closed';
 
   return (
     <>
       <ScreenTitle title={t('alerts.title')}>
-        {isWatched(favorite) && !isStationSilent && <UploadBadge />}
+        {isWatched(favorite) && isOperating && <UploadBadge />}
       </ScreenTitle>
       <View accessible className="flex-row items-center gap-3">
         <BrandMonogram brand={brand} />
@@ -78,7 +78,11 @@ export function AlertSettings({ favorite }: { favorite: Favorite }): ReactElemen
           className="mt-3"
         />
       )}
-      <AlertRulesEditor favorite={favorite} station={station} />
+      <AlertRulesEditor
+        favorite={favorite}
+        prices={station?.prices ?? {}}
+        showsPrices={isOperating}
+      />
     </>
   );
 }

@@ -17,10 +17,15 @@ interface AlertSummaryRowProps {
   favorite: Favorite;
   /** Names the favorite for screen readers. */
   title: string;
+  isDisabled: boolean;
 }
 
 /** The alert line of a favorite's card. Opens its alert settings. */
-export function AlertSummaryRow({ favorite, title }: AlertSummaryRowProps): ReactElement {
+export function AlertSummaryRow({
+  favorite,
+  title,
+  isDisabled,
+}: AlertSummaryRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isBlocked = useAlertBlocker() !== null;
@@ -34,6 +39,7 @@ export function AlertSummaryRow({ favorite, title }: AlertSummaryRowProps): Reac
     <Pressable
       role="button"
       aria-label={t('alerts.openFor', { name: title, summary })}
+      disabled={isDisabled}
       onPress={() => openAlertSettings(favorite.stationId)}
       className="min-h-11 flex-1 flex-row items-center gap-1.5 py-1 pl-3 active:opacity-70"
     >

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -32,6 +32,8 @@ export function FavoriteCard({ favorite, onEdit }: FavoriteCardProps): ReactElem
   const now = useNow();
   const actions = useFavoriteActions(favorite);
   const removeFavorite = useRemoveFavorite();
+  // The release that ends a swipe must not also press the row under the pointer.
+  const [isSwiping, setIsSwiping] = useState(false);
   const { title } = getFavoriteTexts(favorite, useStation(favorite.stationId));
   const status = snapshot && getFavoriteStatus(snapshot, favorite.stationId, fuel, now);
   const renameAction = {
@@ -41,12 +43,13 @@ export function FavoriteCard({ favorite, onEdit }: FavoriteCardProps): ReactElem
   };
 
   return (
-    <SwipeToRemove onRemove={() => removeFavorite(favorite)}>
+    <SwipeToRemove onRemove={() => removeFavorite(favorite)} onSwipingChange={setIsSwiping}>
       <Card>
         <View className="flex-row">
           <FavoriteSummary
             favorite={favorite}
             status={status}
+            isDisabled={isSwiping}
             screenReaderActions={[renameAction, ...actions]}
           />
           <Sortable.Handle>
@@ -60,13 +63,15 @@ export function FavoriteCard({ favorite, onEdit }: FavoriteCardProps): ReactElem
         )}
         <Divider className="mx-3" />
         <View className="flex-row items-center">
-          <AlertSummaryRow favorite={favorite} title={title} />
+          <AlertSummaryRow favorite={favorite} title={title} isDisabled={isSwiping} />
           <IconButton
             icon={Ellipsis}
             label={t('favorites.edit', { name: title })}
             variant="plain"
             color="textSecondary"
-            onPress={renameAction.run}
+            onPress={() => {
+              if (!isSwiping) onEdit(favorite);
+            }}
           />
         </View>
       </Card>

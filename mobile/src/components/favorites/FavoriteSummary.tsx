@@ -20,6 +20,7 @@ interface FavoriteSummaryProps {
   favorite: Favorite;
   /** Null without a snapshot. */
   status: FavoriteStatus | null;
+  isDisabled: boolean;
   screenReaderActions: Pick<FavoriteAction, 'name' | 'label' | 'run'>[];
 }
 
@@ -27,6 +28,7 @@ interface FavoriteSummaryProps {
 export function FavoriteSummary({
   favorite,
   status,
+  isDisabled,
   screenReaderActions,
 }: FavoriteSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +39,6 @@ export function FavoriteSummary({
   const { brand, title, subtitle } = getFavoriteTexts(favorite, useStation(favorite.stationId));
   const display = status ? describeStatus(status, t, formatter, now) : {};
   const { price, badge, note, detail } = display;
-  const lineLimit = isLargeText ? undefined : 2;
 
   const spokenPrice =
     price && t('common.spokenPrice', { price: formatter.formatPrice(price.euros) });
@@ -52,16 +53,15 @@ export function FavoriteSummary({
       onAccessibilityAction={({ nativeEvent }) =>
         screenReaderActions.find(({ name }) => name === nativeEvent.actionName)?.run()
       }
+      disabled={isDisabled}
       onPress={() => openStation(favorite.stationId, fuel)}
       className={`flex-1 gap-x-2 gap-y-1 py-3 pl-3 active:opacity-70 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
     >
       <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
         {!isLargeText && <BrandMonogram brand={brand} />}
         <View className="flex-1">
-          <AppText variant="bodyStrong" numberOfLines={lineLimit}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={lineLimit}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
           {detail !== undefined && (

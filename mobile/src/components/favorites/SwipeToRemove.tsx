@@ -30,11 +30,16 @@ function RemovalBackground(): ReactElement {
 
 interface SwipeToRemoveProps {
   onRemove: () => void;
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
 /** A swipe to the left slides `children` out, then calls `onRemove`. */
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
+export function SwipeToRemove({
+  onRemove,
+  onSwipingChange,
+  children,
+}: SwipeToRemoveProps): ReactElement {
   return (
     <ReanimatedSwipeable
       rightThreshold={REMOVAL_DISTANCE}
@@ -42,6 +47,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       animationOptions={SLIDE_SPRING}
       containerStyle={{ borderRadius: RADII.card }}
       renderRightActions={() => <RemovalBackground />}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={onRemove}
     >
       {children}
