@@ -19,8 +19,12 @@ function defineProject(platform) {
     rootDir: __dirname,
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
-    // Metro uses the source too. The CommonJS build's worklets capture all of React Native.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    // Metro uses the source too. The worklets of the CommonJS builds do not run under Jest.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
     transform: {
       '\\.m?[jt]sx?$': [

@@ -9,6 +9,9 @@ require('react-native-reanimated').setUpTests();
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Jest has no native view handles.
+jest.mock('react-native-reanimated/lib/module/platformFunctions/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // FlashList renders only the rows that fit its measured size, and Jest has no layout.
