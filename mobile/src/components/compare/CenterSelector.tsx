@@ -57,7 +57,7 @@ export function CenterSelector(): ReactElement {
           onPress={() => centerOnPosition(runtime)}
         />
       )}
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('compare.center.title')}>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('compare.center.none')}>
         <ListRow
           icon={LocateFixed}
           label={t('search.aroundMe')}

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { clearChosenCenter, useChosenCenter } from '../../store/centerStore';
+import { useIsLargeText } from '../../theme/layout';
 import { FLOATING_SHADOW } from '../../theme/tokens';
 import { FilterSheetButton } from '../filters/FilterSheetButton';
 import { AppText } from '../ui/AppText';
@@ -18,6 +19,7 @@ import { openSearch } from './centerActions';
 export function SearchBar(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const isLargeText = useIsLargeText();
   const label = useChosenCenter()?.label;
   const hasCenter = label !== undefined;
   return (
@@ -35,7 +37,7 @@ export function SearchBar(): ReactElement {
           numberOfLines={1}
           className="flex-1"
         >
-          {label ?? t('search.placeholder')}
+          {label ?? t(isLargeText ? 'search.title' : 'search.placeholder')}
         </AppText>
       </Pressable>
       {hasCenter && (

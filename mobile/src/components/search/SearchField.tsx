@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useIsLargeText } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { navigateBack } from '../../utils/navigation';
 import { IconButton } from '../ui/IconButton';
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View className="mx-4 my-2 flex-row items-center rounded-full bg-surface px-1">
       <IconButton
@@ -30,7 +32,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         aria-label={t('search.title')}
         value={query}
         onChangeText={onChange}
-        placeholder={t('search.placeholder')}
+        placeholder={t(isLargeText ? 'search.title' : 'search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={2}

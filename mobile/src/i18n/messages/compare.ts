@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const compareMessages = defineMessages({
   fr: {
     center: {
-      title: 'Où comparer\u00a0?',
       label: 'Centre\u00a0: {{center}}',
       none: 'Choisir un lieu',
       useLocation: 'Utiliser ma position',
@@ -71,7 +70,6 @@ export const compareMessages = defineMessages({
   },
   en: {
     center: {
-      title: 'Where to compare',
       label: 'Centre: {{center}}',
       none: 'Choose a place',
       useLocation: 'Use my location',
