@@ -23,8 +23,8 @@ const BASEMAP_COLORS = {
   dark: {
     sea: '#0D2731',
     land: '#0A0E10',
-    france: '#12171A',
-    border: '#2C3F48',
+    france: '#141A1E',
+    border: '#37505B',
     city: '#C9D1D7',
     town: '#9AA5AE',
   },

@@ -206,13 +206,11 @@ export function buildPinSource(data: string, terciles: PriceTerciles, locale: Lo
 /** The card's station: larger, never clustered, and placed before every other pin. */
 export function buildFeaturedSource(data: string, terciles: PriceTerciles): MapSource {
   const { layout, paint } = buildPillStyle(terciles, FEATURED_PIN_SCALE);
-  const fillColor = selectByColor(PRICE, terciles, (color) => PIN_COLORS[color].fill);
   return {
     id: 'featured',
     data,
     hitSlop: PIN_HIT_SLOP,
     layers: [
-      buildDotLayer('featured-dot', IS_STATION, fillColor),
       {
         id: 'featured-pill',
         type: 'symbol',

@@ -13,6 +13,8 @@ export const FRANCE_FRAME: BoundingBox = [-4.9, 41.9, 9.6, 50.7];
 const WORLD_SIZE = 512;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const SIDE_MARGIN = 12;
+/** Clusters split at whole zoom levels, which is worth cropping the bounds by this much. */
+const ZOOM_SNAP = 0.3;
 /** Overlays can cover nearly all of a small screen at a large text size. */
 const MIN_CLEAR_HEIGHT = 140;
 
@@ -67,7 +69,7 @@ export function centerCamera(point: Coordinates, zoom: number, viewport: Viewpor
   return { ...unprojectPoint({ x, y: y - getClearOffset(viewport) }, zoom), zoom };
 }
 
-/** Returns the camera that shows all of `bounds` in the clear area. */
+/** Returns the camera that shows `bounds` in the clear area. */
 export function fitCamera([west, south, east, north]: BoundingBox, viewport: Viewport): MapCamera {
   const topLeft = projectPoint({ lon: west, lat: north }, 0);
   const bottomRight = projectPoint({ lon: east, lat: south }, 0);
@@ -76,7 +78,9 @@ export function fitCamera([west, south, east, north]: BoundingBox, viewport: Vie
     getClearHeight(viewport) / (bottomRight.y - topLeft.y),
   );
   const middle = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, Math.log2(scale)));
+  const exactZoom = Math.log2(scale);
+  const snappedZoom = Math.max(exactZoom, Math.floor(exactZoom + ZOOM_SNAP));
+  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, snappedZoom));
   return centerCamera(unprojectPoint(middle, 0), zoom, viewport);
 }
 

@@ -2,17 +2,19 @@ import {
   addDistance,
   computePriceTerciles,
   findCheapestOffer,
+  getPriceTier,
   isInBounds,
   listNearbyOffers,
   type BoundingBox,
   type Coordinates,
   type Offer,
   type PriceTerciles,
+  type PriceTier,
 } from '@centilitre/domain';
 
 import { getBoundsCenter } from './viewport';
 
-export type CheapestScope = 'radius' | 'view';
+type CheapestScope = 'radius' | 'view';
 
 export interface ViewQuery {
   bounds: BoundingBox;
@@ -25,6 +27,13 @@ export interface ViewSummary {
   /** Null when no offer in view is eligible. */
   terciles: PriceTerciles | null;
   cheapest: { offer: Offer; scope: CheapestScope } | null;
+}
+
+export interface OfferRank {
+  /** Where the offer is the cheapest, if anywhere. */
+  cheapestScope: CheapestScope | null;
+  /** Null for an offer that is not eligible, or that has no price in view to compare with. */
+  tier: PriceTier | null;
 }
 
 export function listOffersInBounds(offers: readonly Offer[], bounds: BoundingBox): Offer[] {
@@ -63,4 +72,12 @@ export function summarizeView(offers: readonly Offer[], query: ViewQuery): ViewS
     terciles: computePriceTerciles(visibleOffers),
     cheapest: findCheapest(offers, visibleOffers, query),
   };
+}
+
+export function rankOffer(offer: Offer, { cheapest, terciles }: ViewSummary): OfferRank {
+  const { station, status, priceMilli } = offer;
+  if (station.id === cheapest?.offer.station.id)
+    return { cheapestScope: cheapest.scope, tier: 'low' };
+  const isRanked = status === 'eligible' && priceMilli !== null && terciles !== null;
+  return { cheapestScope: null, tier: isRanked ? getPriceTier(priceMilli, terciles) : null };
 }

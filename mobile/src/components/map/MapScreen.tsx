@@ -1,4 +1,4 @@
-import { getPriceTier, type Offer, type Station } from '@centilitre/domain';
+import type { Offer, Station } from '@centilitre/domain';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useOffers } from '../../hooks/useOffers';
 import { resolvePinPress } from '../../map/pinPress';
-import { summarizeView } from '../../map/visibleOffers';
+import { rankOffer, summarizeView } from '../../map/visibleOffers';
 import type { FeaturePress } from '../../services/map';
 import { useCenter, useChosenCenter } from '../../store/centerStore';
 import { usePreference } from '../../store/preferencesStore';
@@ -61,10 +61,11 @@ export function MapScreen(): ReactElement {
   const [selectedOffer, setSelectedId] = useSelectedOffer(offers);
   const [sameSpot, setSameSpot] = useState({ isOpen: false, offers: [] as Offer[] });
 
-  const { offerCount, terciles, cheapest } = useMemo(
+  const summary = useMemo(
     () => summarizeView(offers, { bounds, center, radiusKm }),
     [offers, bounds, center, radiusKm],
   );
+  const { offerCount, terciles, cheapest } = summary;
   const featuredOffer = selectedOffer ?? cheapest?.offer ?? null;
   const sources = useMapSources(offers, terciles, featuredOffer);
 
@@ -101,13 +102,10 @@ export function MapScreen(): ReactElement {
     if (!featuredOffer) {
       return <EmptyViewCard bounds={bounds} offerCount={offerCount} onShowStation={showStation} />;
     }
-    const { station, status, priceMilli } = featuredOffer;
-    const isRanked = status === 'eligible' && priceMilli !== null && terciles !== null;
     return (
       <OfferCard
         offer={featuredOffer}
-        cheapestScope={cheapest?.offer.station.id === station.id ? cheapest.scope : null}
-        tier={isRanked ? getPriceTier(priceMilli, terciles) : null}
+        {...rankOffer(featuredOffer, summary)}
         onDeselect={selectedOffer && deselect}
       />
     );

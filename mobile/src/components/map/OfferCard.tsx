@@ -1,4 +1,4 @@
-import { computeDistanceKm, type Offer, type PriceTier } from '@centilitre/domain';
+import { computeDistanceKm, toEuros, type Offer } from '@centilitre/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -7,13 +7,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { CheapestScope } from '../../map/visibleOffers';
+import type { OfferRank } from '../../map/visibleOffers';
 import { useCenter } from '../../store/centerStore';
 import { usePreference } from '../../store/preferencesStore';
 import { useIsLargeText } from '../../theme/layout';
+import { TONES } from '../../theme/tokens';
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { FavoriteButton } from '../favorites/FavoriteButton';
 import { OfferSummary, TIER_COLORS } from '../prices/OfferSummary';
+import { PriceText } from '../prices/PriceText';
+import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { FloatingCard } from './FloatingCard';
@@ -21,29 +24,42 @@ import { FloatingCard } from './FloatingCard';
 /** Below this height, in unscaled points, the full card would leave too little map. */
 const MIN_EXPANDED_SCREEN_HEIGHT = 640;
 
-interface OfferCardProps {
+interface OfferCardProps extends OfferRank {
   offer: Offer;
-  /** Where the offer is the cheapest, if anywhere. */
-  cheapestScope: CheapestScope | null;
-  /** The colour of its pin; null for a grey one. */
-  tier: PriceTier | null;
   /** Null while the card shows the cheapest station because none is selected. */
   onDeselect: (() => void) | null;
 }
 
-function RankBadge({
-  cheapestScope,
-  tier,
-}: Pick<OfferCardProps, 'cheapestScope' | 'tier'>): ReactElement {
+function RankLabel({ cheapestScope, tier }: OfferRank): ReactElement {
   const { t } = useTranslation();
   const radiusKm = usePreference('radiusKm');
   const isLargeText = useIsLargeText();
-  if (cheapestScope !== null) {
-    const label = t(`map.card.cheapest.${cheapestScope}`, { radiusKm });
-    return <Badge tone="success" icon={isLargeText ? undefined : ArrowDown} label={label} />;
-  }
-  if (tier !== null) return <Badge tone={TIER_COLORS[tier]} label={t(`map.card.${tier}`)} />;
-  return <Badge label={t('map.card.unranked')} />;
+  const isCheapest = cheapestScope !== null;
+  const label = isCheapest
+    ? t(`map.card.cheapest.${cheapestScope}`, { radiusKm })
+    : t(`map.card.${tier ?? 'unranked'}`);
+  const tone = tier === null ? 'neutral' : TIER_COLORS[tier];
+
+  if (!isLargeText)
+    return <Badge tone={tone} icon={isCheapest ? ArrowDown : undefined} label={label} />;
+  return (
+    <AppText variant="captionStrong" color={TONES[tone].foreground}>
+      {label}
+    </AppText>
+  );
+}
+
+/** All that a collapsed card has room for at a large text size. */
+function CheapestPrice({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="captionStrong" color="success">
+        {t('common.cheapest')}
+      </AppText>
+      <PriceText euros={toEuros(offer.priceMilli ?? 0)} variant="label" />
+    </>
+  );
 }
 
 export function OfferCard({
@@ -60,7 +76,7 @@ export function OfferCard({
   const isExpanded =
     onDeselect !== null || (isExpandedByUser ?? height / fontScale >= MIN_EXPANDED_SCREEN_HEIGHT);
 
-  const priceTier = cheapestScope === null ? tier : 'low';
+  const isPriceOnly = !isExpanded && isLargeText;
   const headerAction = onDeselect
     ? { icon: X, label: t('common.close'), onPress: onDeselect }
     : {
@@ -71,14 +87,18 @@ export function OfferCard({
   const header = (
     <View className="flex-row items-center">
       <View aria-live="polite" className="flex-1 items-start">
-        <RankBadge cheapestScope={cheapestScope} tier={tier} />
+        {isPriceOnly ? (
+          <CheapestPrice offer={offer} />
+        ) : (
+          <RankLabel cheapestScope={cheapestScope} tier={tier} />
+        )}
       </View>
       <View className="-my-2.5 -mr-2">
         <IconButton variant="plain" color="textSecondary" {...headerAction} />
       </View>
     </View>
   );
-  if (!isExpanded && isLargeText) return <FloatingCard header={header} />;
+  if (isPriceOnly) return <FloatingCard header={header} />;
 
   const actions = (
     <View className="flex-row items-center gap-2">
@@ -91,7 +111,7 @@ export function OfferCard({
       <OfferSummary
         offer={offer}
         distanceKm={center && computeDistanceKm(center, offer.station)}
-        priceColor={priceTier === null ? undefined : TIER_COLORS[priceTier]}
+        priceColor={tier === null ? undefined : TIER_COLORS[tier]}
         isFeatured={!isLargeText}
       />
     </FloatingCard>
