@@ -18,11 +18,15 @@ const FUELS_BY_MASK: FuelCode[][] = Array.from({ length: 1 << FUEL_CODES.length 
   FUEL_CODES.filter((_fuel, bit) => mask & (1 << bit)),
 );
 
+function resolveIndexLists<Value>(indexLists: number[][], values: Value[]): Value[][] {
+  const getValue = (index: number): Value => values[index]!;
+  return indexLists.map((indexes) => indexes.map(getValue));
+}
+
 /** Returns a function that decodes the next row of `body.details` as a station without prices. */
 function createStationReader({ details: columns, tables }: SnapshotBody): (id: string) => Station {
-  const serviceSets = tables.serviceSets.map((labelIndexes) =>
-    labelIndexes.map((index) => tables.serviceLabels[index]!),
-  );
+  const weeks = resolveIndexLists(tables.weeks, tables.days);
+  const serviceSets = resolveIndexLists(tables.serviceSets, tables.serviceLabels);
   let row = -1;
   let scaledLat = 0;
   let scaledLon = 0;
@@ -43,7 +47,7 @@ function createStationReader({ details: columns, tables }: SnapshotBody): (id: s
       lon: scaledLon / COORDINATE_SCALE,
       isMotorway: (flags & MOTORWAY_FLAG) !== 0,
       is24h: (flags & OPEN_24H_FLAG) !== 0,
-      hours: tables.hours[columns.hoursIndex[row]!]!,
+      hours: weeks[columns.weekIndex[row]!]!,
       services: serviceSets[columns.serviceSetIndex[row]!]!,
       closure: columns.closure[row] ?? null,
       delistedAt: columns.delistedAt[row] ?? null,

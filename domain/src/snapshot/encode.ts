@@ -68,7 +68,8 @@ function encodeDetails(
   const rows = stationChanges.flatMap(({ id, details }) => (details ? [{ id, details }] : []));
   const stations = rows.map((row) => row.details);
   const brands = createLookupTable<string | null>();
-  const hours = createLookupTable<DayHours[]>();
+  const weeks = createLookupTable<DayHours[]>();
+  const days = createLookupTable<DayHours>();
   const serviceSets = createLookupTable<number[]>();
   const serviceLabels = createLookupTable<string>();
 
@@ -85,7 +86,7 @@ function encodeDetails(
       (station) => (station.isMotorway ? MOTORWAY_FLAG : 0) | (station.is24h ? OPEN_24H_FLAG : 0),
     ),
     brandIndex: stations.map((station) => brands.getIndex(station.brand)),
-    hoursIndex: stations.map((station) => hours.getIndex(station.hours)),
+    weekIndex: stations.map((station) => weeks.getIndex(station.hours)),
     serviceSetIndex: stations.map((station) =>
       serviceSets.getIndex(station.services.map(serviceLabels.getIndex)),
     ),
@@ -94,7 +95,8 @@ function encodeDetails(
   };
   const tables = {
     brands: brands.values,
-    hours: hours.values,
+    weeks: weeks.values.map((week) => week.map(days.getIndex)),
+    days: days.values,
     serviceSets: serviceSets.values,
     serviceLabels: serviceLabels.values,
   };

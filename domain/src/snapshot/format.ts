@@ -41,7 +41,7 @@ export interface DetailColumns {
   /** `MOTORWAY_FLAG` and `OPEN_24H_FLAG`. */
   flags: number[];
   brandIndex: number[];
-  hoursIndex: number[];
+  weekIndex: number[];
   serviceSetIndex: number[];
   closure: (Closure | null)[];
   delistedAt: (number | null)[];
@@ -50,7 +50,9 @@ export interface DetailColumns {
 /** The distinct values that the index columns of `DetailColumns` refer to. */
 export interface LookupTables {
   brands: (string | null)[];
-  hours: DayHours[][];
+  /** Lists of indexes into `days`. */
+  weeks: number[][];
+  days: DayHours[];
   /** Lists of indexes into `serviceLabels`. */
   serviceSets: number[][];
   serviceLabels: string[];

@@ -32,7 +32,7 @@ const bodySchema = z.object({
     lonDelta: column,
     flags: column,
     brandIndex: column,
-    hoursIndex: column,
+    weekIndex: column,
     serviceSetIndex: column,
     closure: column,
     delistedAt: column,
@@ -44,7 +44,13 @@ const bodySchema = z.object({
     outOfStockAge: column,
     previousDayDelta: column,
   }),
-  tables: z.object({ brands: column, hours: column, serviceSets: column, serviceLabels: column }),
+  tables: z.object({
+    brands: column,
+    weeks: column,
+    days: column,
+    serviceSets: column,
+    serviceLabels: column,
+  }),
 });
 
 function assertEqualLengths(groupName: string, columns: Record<string, unknown[]>): void {
