@@ -4,7 +4,7 @@ import { flushReportQueue } from '../sync/reportQueue';
 import { useConnectivityEffect } from './useConnectivityEffect';
 import { useForegroundEffect } from './useForegroundEffect';
 
-const QUEUE_CHECK_INTERVAL_MS = 15 * SECOND_MS;
+const QUEUE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Sends queued reports at launch, on reconnection, and when their retry delay has passed. */
 export function useReportQueue(): void {

@@ -14,8 +14,11 @@ import {
 import { createSerialTask } from '../utils/serialTask';
 import { withTimeout } from '../utils/withTimeout';
 
-/** The delay before each attempt. A report fails when it has used them all. */
-const ATTEMPT_DELAYS_MS = [0, 30 * SECOND_MS, 2 * MINUTE_MS];
+/**
+ * The delay before each attempt. A report fails when it has used them all. The first retry is
+ * early, because a phone can announce a connection before it carries requests.
+ */
+const ATTEMPT_DELAYS_MS = [0, 10 * SECOND_MS, 2 * MINUTE_MS];
 
 /** The longest time for which the user waits for the relay before reading "queued". */
 const CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;

@@ -79,7 +79,7 @@ describe('attempts', () => {
   test('a retry waits for its delay', async () => {
     services.relay.error = new RelayError('unavailable', 503);
     await submitReport();
-    await flushAfter(29 * SECOND_MS);
+    await flushAfter(9 * SECOND_MS);
     expect(sendReport).toHaveBeenCalledTimes(1);
     await flushAfter(SECOND_MS);
     expect(sendReport).toHaveBeenCalledTimes(2);

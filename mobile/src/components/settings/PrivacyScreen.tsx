@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../theme/layout';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { InformationScreen } from './InformationScreen';
@@ -22,12 +23,13 @@ interface PrivacyFactProps {
 
 function PrivacyFact({ topic, icon }: PrivacyFactProps): ReactElement {
   const { t } = useTranslation();
+  const directionClass = useIsLargeText() ? 'flex-col' : 'flex-row';
   return (
-    <View accessible className="flex-row gap-3 py-3">
+    <View accessible className={`gap-x-3 gap-y-1 py-3 ${directionClass}`}>
       <View className="pt-px">
         <Icon icon={icon} color="accent" />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="shrink gap-0.5">
         <AppText variant="bodyStrong">{t(`settings.privacy.${topic}.title`)}</AppText>
         <AppText variant="detail" color="textSecondary">
           {t(`settings.privacy.${topic}.message`)}

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 
+import { useIsLargeText } from '../../theme/layout';
 import { AppText } from '../ui/AppText';
 import { Card, Divider, SectionTitle } from '../ui/Card';
 
@@ -12,13 +13,14 @@ interface SettingsGroupProps {
 }
 
 export function SettingsGroup({ title, footer, children }: SettingsGroupProps): ReactElement {
+  const dividerClass = useIsLargeText() ? 'ml-0' : 'ml-8';
   return (
     <>
       {title !== undefined && <SectionTitle title={title} />}
       <Card className={`px-4 ${title === undefined ? 'mt-4' : ''}`}>
         {Children.map(children, (row, index) => (
           <>
-            {index > 0 && <Divider className="ml-8" />}
+            {index > 0 && <Divider className={dividerClass} />}
             {row}
           </>
         ))}

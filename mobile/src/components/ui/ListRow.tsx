@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 
+import { useIsLargeText } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PALETTES, type ColorRole } from '../../theme/tokens';
 import { playSelectionHaptic } from '../../utils/haptics';
@@ -17,6 +18,7 @@ interface RowContentProps {
   description?: string;
   /** The current value, shown at the end of the row. */
   value?: string;
+  /** Left out when the text is large and needs the width. */
   icon?: LucideIcon;
   /** Replaces `icon`. */
   leading?: ReactNode;
@@ -31,9 +33,10 @@ function RowContent({
   leading,
   color,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && <Icon icon={icon} color={color ?? 'accent'} />)}
+      {leading ?? (icon && !isLargeText && <Icon icon={icon} color={color ?? 'accent'} />)}
       {/* A value that does not fit beside the label goes under it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="max-w-full">
@@ -76,7 +79,9 @@ export function ListRow({
   return (
     <Pressable role="button" onPress={onPress} className={`${ROW_CLASS} active:opacity-70`}>
       <RowContent {...content} />
-      <Icon icon={trailingIcon} size={18} />
+      <View className="-ml-1.5">
+        <Icon icon={trailingIcon} size={18} />
+      </View>
     </Pressable>
   );
 }

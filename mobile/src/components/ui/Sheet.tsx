@@ -12,7 +12,7 @@ import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { SCREEN_MARGIN, useIsLargeText } from '../../theme/layout';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -46,6 +46,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const maxHeight = useWindowDimensions().height - insets.top - SCREEN_MARGIN;
   const modalRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -138,7 +139,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
         >
           <View className="flex-row gap-2 pb-3">
             <View className="min-h-11 flex-1 justify-center">
-              <AppText role="heading" variant="heading">
+              <AppText role="heading" variant={isLargeText ? 'label' : 'heading'}>
                 {title}
               </AppText>
               {subtitle !== undefined && (

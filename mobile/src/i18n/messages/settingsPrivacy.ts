@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 /** Must agree with docs/privacy.md. */
 export const privacyMessages = defineMessages({
   fr: {
-    title: 'Confidentialité',
+    title: 'Vie privée',
     summary: 'Votre position reste sur ce téléphone',
     subtitle: 'Ni compte, ni publicité, ni mesure d’audience.',
     position: {
