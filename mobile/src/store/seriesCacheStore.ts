@@ -15,7 +15,7 @@ const cachedHistorySchema = z.object({
   fetchedAt: z.number(),
   series: dailySeriesSchema,
 });
-export type CachedHistory = z.infer<typeof cachedHistorySchema>;
+type CachedHistory = z.infer<typeof cachedHistorySchema>;
 
 const fuelAveragesSchema = z.object({
   fuel: fuelCodeSchema,
@@ -30,7 +30,7 @@ const cachedStatisticsSchema = z.object({
   /** Every fuel, or none when the relay has no average yet. */
   fuels: z.array(fuelAveragesSchema),
 });
-export type CachedStatistics = z.infer<typeof cachedStatisticsSchema>;
+type CachedStatistics = z.infer<typeof cachedStatisticsSchema>;
 
 /** The most recently fetched history comes first. */
 const historyCacheStore = definePersistedStore(

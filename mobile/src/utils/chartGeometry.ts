@@ -9,7 +9,7 @@ export interface PriceAxis {
 }
 
 /** `x` is a day index and `y` a price in thousandths of a euro; null interrupts the line. */
-export interface ChartVertex {
+interface ChartVertex {
   x: number;
   y: number | null;
 }
