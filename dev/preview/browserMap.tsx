@@ -19,7 +19,7 @@ import {
 
 import { addImages, replaceBasemap, syncSources } from './browserMapStyle';
 
-// generatePublicFiles.mjs puts the worker and the glyphs at these paths.
+// generatePublicFiles.js puts the worker and the glyphs at these paths.
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 /** Mirrors the phone, where only the topmost source that is hit reports a press. */
