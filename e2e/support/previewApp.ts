@@ -21,6 +21,16 @@ function announceAirplaneMode(isOn) {
   dispatchEvent(new Event(isOn ? 'offline' : 'online'));
 }
 
+/** Answers a request of the browser even while it is offline. */
+async function serveFromNode(route) {
+  const request = route.request();
+  const response = await fetch(request.url(), { headers: request.headers() });
+  await route.fulfill({
+    contentType: response.headers.get('content-type'),
+    body: Buffer.from(await response.arrayBuffer()),
+  });
+}
+
 /** Drives the browser preview as one phone. */
 export async function createPreviewApp(page, defaultPhoneSettings) {
   const context = page.context();
@@ -74,18 +84,7 @@ export async function createPreviewApp(page, defaultPhoneSettings) {
 
     /** The app's own files stay available, as they are when installed. */
     async setAirplaneMode(isOn) {
-      await context.unroute(`${previewUrl}/**`);
-      if (isOn) {
-        await context.route(`${previewUrl}/**`, async (route) => {
-          const response = await fetch(route.request().url(), {
-            headers: route.request().headers(),
-          });
-          await route.fulfill({
-            contentType: response.headers.get('content-type'),
-            body: Buffer.from(await response.arrayBuffer()),
-          });
-        });
-      }
+      await context.route(`${previewUrl}/**`, serveFromNode);
       await context.setOffline(isOn);
       await page.evaluate(announceAirplaneMode, isOn);
     },
