@@ -6,6 +6,7 @@ import {
   serveSceneSnapshot,
   SNAPSHOT_PATTERN,
 } from '../support/favoriteScenes';
+import { buildFeedStation } from '../support/feedStations';
 import { test } from '../support/screenshotFixtures';
 
 const PATH = `/alerts/${SCENE_STATIONS.cheaper.id}`;
@@ -55,6 +56,22 @@ for (const pushPermission of ['askable', 'blocked']) {
     await capture(`alerts-permission-${pushPermission}`);
   });
 }
+
+test('star, alert and push', async ({ app, page, relay, t, capture }) => {
+  const stationId = '35000001';
+  const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
+  await page.unroute(SNAPSHOT_PATTERN);
+  await relay.publishFeed([buildFeedStation({ id: stationId })]);
+  await app.launch(relay, `/station/${stationId}`);
+  await pressButton('favorites.add');
+  const upload = page.waitForResponse(/subscription$/);
+  await pressButton('favorites.alertMe');
+  await upload;
+  await relay.control('/dev/price', { stationId, fuel: 'diesel', price: 1.769 });
+  const [{ title }] = await relay.listPushes();
+  await expect(page.getByText(title)).toBeVisible();
+  await capture('alerts-push');
+});
 
 test('global switch off', async ({ app, relay, capture }) => {
   const preferences = { alertsEnabled: false };

@@ -41,7 +41,7 @@ async function watchDiesel({ app, page, relay }) {
 }
 
 async function deleteMyData(page) {
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(page, 'Delete my data');
   await pressButton(page, 'Delete everything');
@@ -101,7 +101,7 @@ test('a deletion made offline reaches the relay after a restart', async ({ app, 
 
 test('tapping a push opens the station with its new price', async ({ app, page, relay }) => {
   await watchDiesel({ app, page, relay });
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await relay.control('/dev/price', { stationId, fuel: 'diesel', price: 1.769 });
   await pressButton(page, /Diesel down to/);
   await expect(page).toHaveURL(new RegExp(`/station/${stationId}`));
