@@ -30,7 +30,7 @@ test('check 9: an offline report is queued, then sent', async ({ relay, app, pag
   await pressButton(page, 'Send');
   await expect(page.getByText('Report queued')).toBeVisible();
 
-  await app.relaunch('/reports');
+  await pressButton(page, 'View');
   await expect(page.getByText('Queued', { exact: true })).toBeVisible();
   expect(await listStoredReports(relay)).toEqual([]);
 
