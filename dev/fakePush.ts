@@ -3,7 +3,7 @@ import type { PushChannel, PushMessage } from '@centilitre/mobile/src/services/p
 import { answerPrompt, type FakePermission } from './fakePermission';
 import { createListenerSet } from './listenerSet';
 
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export interface FakePush extends PushChannel {
   permission: FakePermission;

@@ -6,9 +6,23 @@ import { Platform } from 'react-native';
 import { createExpoPushChannel } from '../../src/services/adapters/expoPushChannel';
 
 jest.mock('expo-application');
-jest.mock('expo-notifications');
-// Automocking loads the real module, which warns when it believes that it runs in Expo Go.
-jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
+// Automocking would load the real module, whose native modules the Android preset lacks.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: jest.requireActual('expo-notifications/build/NotificationChannelManager.types')
+    .AndroidImportance,
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+}));
 
 const isAndroid = Platform.OS === 'android';
 const payload = { type: 'restock', stationId: '35000001', fuel: 'sp95', eventId: 'event-1' };
