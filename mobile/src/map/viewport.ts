@@ -13,8 +13,9 @@ export const FRANCE_FRAME: BoundingBox = [-4.9, 41.9, 9.6, 50.7];
 const WORLD_SIZE = 512;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const SIDE_MARGIN = 12;
-/** Clusters split at whole zoom levels, which is worth cropping the bounds by this much. */
-const ZOOM_SNAP = 0.3;
+/** The room that the featured pin takes beside and above its station. */
+const PIN_HALF_WIDTH = 60;
+const PIN_HEIGHT = 52;
 /** Overlays can cover nearly all of a small screen at a large text size. */
 const MIN_CLEAR_HEIGHT = 140;
 
@@ -29,6 +30,10 @@ export interface Viewport {
 interface WorldPoint {
   x: number;
   y: number;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(max, value));
 }
 
 export function projectPoint({ lat, lon }: Coordinates, zoom: number): WorldPoint {
@@ -69,8 +74,15 @@ export function centerCamera(point: Coordinates, zoom: number, viewport: Viewpor
   return { ...unprojectPoint({ x, y: y - getClearOffset(viewport) }, zoom), zoom };
 }
 
-/** Returns the camera that shows `bounds` in the clear area. */
-export function fitCamera([west, south, east, north]: BoundingBox, viewport: Viewport): MapCamera {
+/**
+ * Returns the camera that shows `bounds` in the clear area. Clusters split at whole zoom levels, so
+ * it crops `bounds` when the next level is at most `zoomSnap` away.
+ */
+export function fitCamera(
+  [west, south, east, north]: BoundingBox,
+  viewport: Viewport,
+  zoomSnap = 0.2,
+): MapCamera {
   const topLeft = projectPoint({ lon: west, lat: north }, 0);
   const bottomRight = projectPoint({ lon: east, lat: south }, 0);
   const scale = Math.min(
@@ -79,9 +91,23 @@ export function fitCamera([west, south, east, north]: BoundingBox, viewport: Vie
   );
   const middle = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
   const exactZoom = Math.log2(scale);
-  const snappedZoom = Math.max(exactZoom, Math.floor(exactZoom + ZOOM_SNAP));
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, snappedZoom));
+  const snappedZoom = Math.max(exactZoom, Math.floor(exactZoom + zoomSnap));
+  const zoom = clampValue(snappedZoom, MIN_ZOOM, MAX_ZOOM);
   return centerCamera(unprojectPoint(middle, 0), zoom, viewport);
+}
+
+/** Pans `camera` just enough for the pin of `point` to stand in the clear area. */
+export function revealPin(camera: MapCamera, point: Coordinates, viewport: Viewport): MapCamera {
+  const { x, y } = projectPoint(camera, camera.zoom);
+  const pin = projectPoint(point, camera.zoom);
+  const maxOffsetX = viewport.width / 2 - PIN_HALF_WIDTH;
+  const halfHeight = getClearHeight(viewport) / 2;
+  const centeredY = pin.y - getClearOffset(viewport);
+  const middle = {
+    x: clampValue(x, pin.x - maxOffsetX, pin.x + maxOffsetX),
+    y: clampValue(y, centeredY - halfHeight, centeredY + halfHeight - PIN_HEIGHT),
+  };
+  return { ...unprojectPoint(middle, camera.zoom), zoom: camera.zoom };
 }
 
 export function getBoundsCenter([west, south, east, north]: BoundingBox): Coordinates {

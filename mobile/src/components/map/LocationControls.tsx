@@ -28,7 +28,7 @@ function HintBubble({
   return (
     <View
       aria-live="polite"
-      className="flex-row items-center rounded-card bg-surface"
+      className="flex-1 flex-row items-center rounded-card bg-surface"
       style={FLOATING_SHADOW}
     >
       <Pressable
@@ -60,7 +60,7 @@ interface LocationControlsProps {
   onLocate: () => void;
 }
 
-/** The row above the card: the location hint, the map's credits and "locate me". */
+/** The controls above the card: the location hint, the map's credits and "locate me". */
 export function LocationControls({ onLocate }: LocationControlsProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
@@ -80,22 +80,23 @@ export function LocationControls({ onLocate }: LocationControlsProps): ReactElem
     onLocate();
   }
 
+  const visibleHint = (isHintRequested ?? !hasChosenCenter) ? hint : null;
   return (
-    <OverlayGroup className="flex-row items-end gap-2">
-      <OverlayGroup className="flex-1 gap-1">
-        {hint && (isHintRequested ?? !hasChosenCenter) && (
-          <HintBubble hint={hint} onDismiss={() => setIsHintRequested(false)} />
+    <OverlayGroup>
+      <OverlayGroup className="flex-row items-end justify-end gap-2">
+        {visibleHint && (
+          <HintBubble hint={visibleHint} onDismiss={() => setIsHintRequested(false)} />
         )}
-        <MapAttribution />
+        <IconButton
+          icon={Locate}
+          label={t('map.locate')}
+          variant="floating"
+          color="accent"
+          isLoading={isLocating}
+          onPress={handleLocate}
+        />
       </OverlayGroup>
-      <IconButton
-        icon={Locate}
-        label={t('map.locate')}
-        variant="floating"
-        color="accent"
-        isLoading={isLocating}
-        onPress={handleLocate}
-      />
+      <MapAttribution className={visibleHint ? 'mt-1' : '-mt-4'} />
     </OverlayGroup>
   );
 }

@@ -57,7 +57,7 @@ export function MapScreen(): ReactElement {
   const { viewport, handleMapLayout, handleTopLayout, handleBottomLayout } =
     useViewport(ESTIMATED_INSETS);
   const { mapRef, camera, bounds, handleCameraSettle, followCenter, stopFollowing, moveTo } =
-    useMapCamera(viewport);
+    useMapCamera(viewport, offers);
   const [selectedOffer, setSelectedId] = useSelectedOffer(offers);
   const [sameSpot, setSameSpot] = useState({ isOpen: false, offers: [] as Offer[] });
 

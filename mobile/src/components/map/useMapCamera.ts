@@ -1,5 +1,12 @@
-import { SECOND_MS, type BoundingBox, type Coordinates } from '@centilitre/domain';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import {
+  findCheapestOffer,
+  listNearbyOffers,
+  SECOND_MS,
+  type BoundingBox,
+  type Coordinates,
+  type Offer,
+} from '@centilitre/domain';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import {
@@ -8,6 +15,7 @@ import {
   FRANCE_FRAME,
   getClearBounds,
   getRadiusBounds,
+  revealPin,
   type Viewport,
 } from '../../map/viewport';
 import type { MapCamera, MapHandle } from '../../services/map';
@@ -17,6 +25,8 @@ import { usePreference } from '../../store/preferencesStore';
 const MOVE_DURATION_MS = SECOND_MS / 2;
 /** A card that gains or loses a line of text must not move the map. */
 const VIEWPORT_TOLERANCE = 24;
+/** The circle may be cropped, since its cheapest station is kept in view. */
+const RADIUS_ZOOM_SNAP = 0.5;
 
 interface MapCameraControl {
   mapRef: RefObject<MapHandle | null>;
@@ -37,7 +47,7 @@ function isSimilarViewport(first: Viewport, second: Viewport): boolean {
 }
 
 /** The camera follows the centre until the user moves the map, and again when a centre is chosen. */
-export function useMapCamera(viewport: Viewport): MapCameraControl {
+export function useMapCamera(viewport: Viewport, offers: Offer[]): MapCameraControl {
   const center = useCenter();
   const chosenCenter = useChosenCenter();
   const radiusKm = usePreference('radiusKm');
@@ -46,13 +56,24 @@ export function useMapCamera(viewport: Viewport): MapCameraControl {
   /** The viewport that the centre was framed for; null while the camera is not following. */
   const framedViewportRef = useRef<Viewport | null>(viewport);
 
-  const getFramingCamera = (): MapCamera =>
-    fitCamera(center ? getRadiusBounds(center, radiusKm) : FRANCE_FRAME, viewport);
-  const buildView = (camera: MapCamera): Pick<MapCameraControl, 'camera' | 'bounds'> => ({
-    camera,
-    bounds: getClearBounds(camera, viewport),
-  });
-  const [view, setView] = useState(() => buildView(getFramingCamera()));
+  const cheapestStation = useMemo(
+    () => center && findCheapestOffer(listNearbyOffers(offers, center, radiusKm))?.station,
+    [offers, center, radiusKm],
+  );
+
+  function getFramingCamera(): MapCamera {
+    if (!center) return fitCamera(FRANCE_FRAME, viewport);
+    const camera = fitCamera(getRadiusBounds(center, radiusKm), viewport, RADIUS_ZOOM_SNAP);
+    return cheapestStation ? revealPin(camera, cheapestStation, viewport) : camera;
+  }
+
+  // The card's height depends on what is in view, so the insets count only when the camera settles.
+  const [view, setView] = useState(() => ({ camera: getFramingCamera(), viewport }));
+  const { width, height } = viewport;
+  const bounds = useMemo(
+    () => getClearBounds(view.camera, { ...view.viewport, width, height }),
+    [view, width, height],
+  );
 
   function followCenter(): void {
     framedViewportRef.current = viewport;
@@ -67,20 +88,21 @@ export function useMapCamera(viewport: Viewport): MapCameraControl {
   useEffect(() => frameCenter(), [chosenCenter]);
   useEffect(() => {
     if (framedViewportRef.current) frameCenter();
-  }, [center?.lat, center?.lon, radiusKm]);
+  }, [center?.lat, center?.lon, radiusKm, cheapestStation?.id]);
   useEffect(() => {
     const framedViewport = framedViewportRef.current;
     if (framedViewport && !isSimilarViewport(framedViewport, viewport)) frameCenter();
   }, [viewport]);
 
   return {
-    ...view,
+    camera: view.camera,
+    bounds,
     mapRef,
     followCenter,
     stopFollowing,
     handleCameraSettle(camera, isUserGesture) {
       if (isUserGesture) stopFollowing();
-      setView(buildView(camera));
+      setView({ camera, viewport });
     },
     moveTo(point, zoom) {
       stopFollowing();
