@@ -15,3 +15,13 @@ export function memoizeByText<Result>(compute: (text: string) => Result): (text:
     return result;
   };
 }
+
+/** Returns one shared copy for all equal texts. */
+export const internText = memoizeByText((text) => text);
+
+const parseSharedJson = memoizeByText(JSON.parse);
+
+/** Returns one shared copy for all equal values, which saves memory and makes them fast to compare. */
+export function internJsonValue<Value>(value: Value): Value {
+  return parseSharedJson(JSON.stringify(value));
+}

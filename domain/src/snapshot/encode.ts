@@ -43,18 +43,23 @@ interface LookupTable<Value> {
   getIndex: (value: Value) => number;
 }
 
+/** Equal values share an index. Many are the same object, which is then serialized only once. */
 function createLookupTable<Value>(): LookupTable<Value> {
   const values: Value[] = [];
-  const indexesByKey = new Map<string, number>();
-  return {
-    values,
-    getIndex(value) {
-      const key = JSON.stringify(value);
-      const index = indexesByKey.get(key) ?? values.push(value) - 1;
-      indexesByKey.set(key, index);
-      return index;
-    },
-  };
+  const indexesByIdentity = new Map<Value, number>();
+  const indexesByJson = new Map<string, number>();
+
+  function getIndex(value: Value): number {
+    let index = indexesByIdentity.get(value);
+    if (index === undefined) {
+      const json = JSON.stringify(value);
+      index = indexesByJson.get(json) ?? values.push(value) - 1;
+      indexesByJson.set(json, index);
+      indexesByIdentity.set(value, index);
+    }
+    return index;
+  }
+  return { values, getIndex };
 }
 
 function encodeCoordinates(degrees: number[]): number[] {
@@ -62,13 +67,17 @@ function encodeCoordinates(degrees: number[]): number[] {
   return scaledValues.map((value, index) => value - (scaledValues[index - 1] ?? 0));
 }
 
+function hasDetails(change: StationChange): change is StationChange & { details: StationDetails } {
+  return change.details !== null;
+}
+
 function encodeDetails(
   stationChanges: readonly StationChange[],
 ): Pick<SnapshotBody, 'details' | 'tables'> {
-  const rows = stationChanges.flatMap(({ id, details }) => (details ? [{ id, details }] : []));
+  const rows = stationChanges.filter(hasDetails);
   const stations = rows.map((row) => row.details);
   const brands = createLookupTable<string | null>();
-  const weeks = createLookupTable<DayHours[]>();
+  const weeks = createLookupTable<number[]>();
   const days = createLookupTable<DayHours>();
   const serviceSets = createLookupTable<number[]>();
   const serviceLabels = createLookupTable<string>();
@@ -86,7 +95,7 @@ function encodeDetails(
       (station) => (station.isMotorway ? MOTORWAY_FLAG : 0) | (station.is24h ? OPEN_24H_FLAG : 0),
     ),
     brandIndex: stations.map((station) => brands.getIndex(station.brand)),
-    weekIndex: stations.map((station) => weeks.getIndex(station.hours)),
+    weekIndex: stations.map((station) => weeks.getIndex(station.hours.map(days.getIndex))),
     serviceSetIndex: stations.map((station) =>
       serviceSets.getIndex(station.services.map(serviceLabels.getIndex)),
     ),
@@ -95,12 +104,23 @@ function encodeDetails(
   };
   const tables = {
     brands: brands.values,
-    weeks: weeks.values.map((week) => week.map(days.getIndex)),
+    weeks: weeks.values,
     days: days.values,
     serviceSets: serviceSets.values,
     serviceLabels: serviceLabels.values,
   };
   return { details, tables };
+}
+
+function listPrices(stationChanges: readonly StationChange[]): FuelPrice[] {
+  const prices: FuelPrice[] = [];
+  for (const change of stationChanges) {
+    for (const fuel of FUEL_CODES) {
+      const price = change.prices[fuel];
+      if (price) prices.push(price);
+    }
+  }
+  return prices;
 }
 
 function encodePrices(prices: FuelPrice[], polledAt: number): PriceColumns {
@@ -128,9 +148,6 @@ export function encodeSnapshotChanges(
   header: SnapshotHeader,
   { baseVersion, stationChanges, removedStationIds }: SnapshotChanges,
 ): SnapshotBody {
-  const prices = stationChanges.flatMap((change) =>
-    FUEL_CODES.flatMap((fuel) => change.prices[fuel] ?? []),
-  );
   return {
     format: SNAPSHOT_FORMAT,
     version: header.version,
@@ -149,7 +166,7 @@ export function encodeSnapshotChanges(
       ),
     },
     ...encodeDetails(stationChanges),
-    prices: encodePrices(prices, header.polledAt),
+    prices: encodePrices(listPrices(stationChanges), header.polledAt),
   };
 }
 

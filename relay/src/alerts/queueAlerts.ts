@@ -24,25 +24,28 @@ export async function queueAlerts(
   // A restock at a lower price is a drop for a rule that does not watch restocks.
   // Only a deletion conflicts with the key-share lock, so `skip locked` omits exactly the
   // subscriptions being deleted, which would otherwise fail the poll on a foreign key.
+  // The rules are matched apart from the lock, which would prevent an index-only scan.
+  // In subscription order, the locks, the inserts and the delivery visit each index page once.
   const { numAffectedRows } = await sql`
-    with matched as (
+    with matched_rule as materialized (
       select
-        event.*,
-        rule.subscription_id,
-        subscription.platform,
-        event.type = 'restock' and rule.on_restock as is_restock
+        event.*, rule.subscription_id, event.type = 'restock' and rule.on_restock as is_restock
       from json_to_recordset(${eventsJson}) as event (
         "eventId" uuid, type text, "stationId" text, fuel text, "priceMilli" integer,
         "previousPriceMilli" integer, "stationTitle" text, city text
       )
       join alert_rule as rule on rule.station_id = event."stationId" and rule.fuel = event.fuel
-      join subscription on subscription.id = rule.subscription_id
       where (event.type = 'restock' and rule.on_restock)
         or (
           rule.on_drop
           and event."previousPriceMilli" - event."priceMilli" >= ${MIN_DROP_MILLI}
           and (rule.threshold_milli is null or event."priceMilli" <= rule.threshold_milli)
         )
+      order by rule.subscription_id
+    ),
+    matched as (
+      select matched_rule.*, subscription.platform
+      from matched_rule join subscription on subscription.id = matched_rule.subscription_id
       for key share of subscription skip locked
     ),
     started_cooldown as (

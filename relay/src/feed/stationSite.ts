@@ -1,6 +1,6 @@
 import { COORDINATE_SCALE, type StationDetails } from '@centilitre/domain';
 
-import { memoizeByText } from '../memoize';
+import { internText, memoizeByText } from '../memoize';
 import { toFrenchCase } from './frenchCase';
 import type { StationElement } from './parseFeed';
 import { parseWeeklyHours } from './weeklyHours';
@@ -14,7 +14,7 @@ const FEED_BOUNDS = { south: 41, north: 51.5, west: -5.5, east: 10 };
 export type StationSite = Omit<StationDetails, 'name' | 'brand' | 'closure' | 'delistedAt'>;
 
 const formatAddress = memoizeByText(toFrenchCase);
-const parseServiceLabel = memoizeByText((text) => text.trim());
+const parseServiceLabel = memoizeByText((text) => internText(text.trim()));
 
 function parseCoordinate(text: string | undefined): number {
   const degrees = parseFloat(text ?? '') / FEED_COORDINATE_SCALE;
@@ -32,7 +32,7 @@ export function parseStationSite(station: StationElement): StationSite | null {
   const postcode = station.attributes.cp?.trim() ?? '';
   return {
     address: formatAddress(station.address),
-    city: station.city,
+    city: internText(station.city),
     postcode: postcode && postcode.padStart(5, '0'),
     lat,
     lon,

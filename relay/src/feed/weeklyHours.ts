@@ -1,6 +1,6 @@
 import type { DayHours, TimeRange } from '@centilitre/domain';
 
-import { memoizeByText } from '../memoize';
+import { internJsonValue, memoizeByText } from '../memoize';
 import type { DayElement } from './parseFeed';
 
 const DAYS_PER_WEEK = 7;
@@ -35,7 +35,7 @@ const parseWeek = memoizeByText((text): DayHours[] => {
   const week = text.split('|', DAYS_PER_WEEK).map(parseDay);
   const isUnknown =
     week.every((day) => day.closed) || week.every((day) => !day.closed && day.ranges.length === 0);
-  return isUnknown ? [] : week;
+  return isUnknown ? [] : week.map(internJsonValue);
 });
 
 /** Returns no days when the week is unknown. Stations that trade do mark all seven as closed. */

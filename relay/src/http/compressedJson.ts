@@ -8,7 +8,8 @@ const compress = promisify(gzip);
 const decompress = promisify(gunzip);
 
 export function compressJson(value: unknown, options: ZlibOptions = {}): Promise<Buffer> {
-  return compress(JSON.stringify(value), options);
+  // As a buffer, so that the text is collected before the compression ends.
+  return compress(Buffer.from(JSON.stringify(value)), options);
 }
 
 /** Sends public data that a CDN may cache for 30 seconds and a phone's HTTP cache may not. */

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { iterateBatches } from '../batches';
 import { acquireLock } from '../database/advisoryLocks';
 import type { DatabaseTransaction } from '../database/connection';
-import { memoizeByText } from '../memoize';
+import { internJsonValue, internText } from '../memoize';
 import {
   isSameFuelState,
   NOT_SOLD_STATE,
@@ -19,14 +19,12 @@ import {
 /** About two days of polls. An older `since` gets the full snapshot. */
 export const RETAINED_VERSION_COUNT = 300;
 
-const parseSharedJson = memoizeByText(JSON.parse);
-
-/** Most stations have the same hours or services as many others, and then share one array. */
-function shareArrays(details: StationDetails): StationDetails {
+/** Stations repeat the same days and service labels, which then take memory only once. */
+function internDetails(details: StationDetails): StationDetails {
   return {
     ...details,
-    hours: parseSharedJson(JSON.stringify(details.hours)),
-    services: parseSharedJson(JSON.stringify(details.services)),
+    hours: details.hours.map(internJsonValue),
+    services: details.services.map(internText),
   };
 }
 
@@ -50,7 +48,7 @@ async function loadRecords(
     for (const record of records) {
       const previous = recordsById.get(record.id);
       const hasSameDetails = previous?.detailsSequence === record.detailsSequence;
-      record.details = hasSameDetails ? previous.details : shareArrays(record.details);
+      record.details = hasSameDetails ? previous.details : internDetails(record.details);
       recordsById.set(record.id, record);
     }
   }
@@ -78,6 +76,12 @@ export async function loadStationState(
   const base =
     cachedState && sequencesByVersion.has(cachedState.header.version) ? cachedState : null;
 
+  const recordsById = await loadRecords(transaction, base);
+  // Caching this state would serve an empty snapshot until the next version, and corrupt that one.
+  if (recordsById.size === 0) {
+    throw new Error(`snapshot version ${latest.version} has no stations; a restore is incomplete`);
+  }
+
   return {
     header: {
       version: latest.version,
@@ -86,7 +90,7 @@ export async function loadStationState(
     },
     sequence: latest.sequence,
     sequencesByVersion,
-    recordsById: await loadRecords(transaction, base),
+    recordsById,
   };
 }
 

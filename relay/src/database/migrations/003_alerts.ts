@@ -3,6 +3,7 @@ import { sql, type Kysely } from 'kysely';
 export async function up(database: Kysely<unknown>): Promise<void> {
   // The hash constraint on push_token is a tenth of the size of a unique index. It also keeps the
   // token out of the row's key, so that an upload never conflicts with a poll's key-share lock.
+  // The key of alert_rule covers every column, so that matching reads no table page per rule.
   await sql`
     create table subscription (
       id bigint generated always as identity primary key,
@@ -24,9 +25,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       on_drop boolean not null,
       on_restock boolean not null,
       threshold_milli integer,
-      primary key (subscription_id, station_id, fuel)
+      primary key (station_id, fuel, subscription_id) include (on_drop, on_restock, threshold_milli)
     );
-    create index on alert_rule (station_id, fuel);
+    create index on alert_rule (subscription_id);
 
     create table drop_cooldown (
       subscription_id bigint not null references subscription on delete cascade,
