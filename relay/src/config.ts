@@ -31,7 +31,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
   FEED_BASE_URL: z.url({ protocol: /^https?$/ }).default('https://donnees.roulez-eco.fr/opendata/'),
-  FEED_TIMEOUT_SECONDS: z.coerce.number().positive().max(90).default(30),
+  FEED_TIMEOUT_SECONDS: z.coerce.number().positive().max(80).default(30),
   POLLING_ENABLED: z.stringbool().default(true),
   TRUST_PROXY: z
     .string()

@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { pino } from 'pino';
 
 import { systemClock } from './clock';
@@ -11,8 +9,13 @@ import { createHttpFeedSource } from './feed/feedSource';
 import { createPushSender } from './push/createPushSender';
 import { loadPushConfig } from './push/pushConfig';
 
+/** The listeners stay, because npm forwards a signal that the relay may also receive directly. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
 async function runRelay(): Promise<void> {
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopSignal = waitForStopSignal();
   const environment = loadEnvironment();
   const config = loadConfig(environment);
   const logger = pino({ level: config.logLevel });
@@ -32,7 +35,7 @@ async function runRelay(): Promise<void> {
   const relay = await createRelay({ config, database, feedSource, pushSender, clock, logger });
   await relay.start();
 
-  const [signal] = await stopSignal;
+  const signal = await stopSignal;
   logger.info({ signal }, 'relay stopping');
   await relay.stop();
   await Promise.all([pushSender.close(), database.close()]);

@@ -1,29 +1,25 @@
 import { decodeSnapshot } from '@centilitre/domain';
 import { onTestFinished } from 'vitest';
 
-import { createTemporaryDatabase } from '../../database/localDatabases';
 import { buildFeedZip, type FeedStation } from '../../feed/feedFile';
 import {
   createDevServer,
   type DevServer,
   type DevServerOptions,
 } from '../../server/createDevServer';
+import { buildFeedStation as buildEmptyStation, STATION_ID } from './feedStation';
+import { createTestDatabase } from './testDatabase';
+
+export { createTestDatabase, STATION_ID };
 
 export const NOW = Date.parse('2026-10-14T12:20:00Z');
-export const STATION_ID = '35000001';
 
 export function buildFeedStation(overrides: Partial<FeedStation> = {}): FeedStation {
-  return {
-    id: STATION_ID,
-    lat: 48.11,
-    lon: -1.68,
-    postcode: '35000',
-    address: 'Rue de Nantes',
-    city: 'Rennes',
+  return buildEmptyStation({
     prices: [{ fuel: 'diesel', price: 1.789, updatedAt: '2026-10-14 08:00:00' }],
     shortages: [{ fuel: 'sp95', type: 'temporaire', since: '2026-10-13 08:00:00' }],
     ...overrides,
-  };
+  });
 }
 
 export function createClient(server: DevServer) {
@@ -38,12 +34,6 @@ export function createClient(server: DevServer) {
   const getSnapshot = async () => decodeSnapshot(await getJson('/snapshot'));
   const getStation = async (id = STATION_ID) => (await getSnapshot()).stationsById.get(id);
   return { ...server, get, post, getJson, getSnapshot, getStation };
-}
-
-export async function createTestDatabase() {
-  const database = await createTemporaryDatabase();
-  onTestFinished(database.drop);
-  return database.url;
 }
 
 /** Starts a server that stops with the test, unless the test stops it first. */

@@ -7,15 +7,13 @@ import type { Database } from '../database/connection';
 import { parseRequestInput } from '../http/errors';
 import { deleteInstall, saveSubscription } from './subscriptionStore';
 
-const MAX_BODY_BYTES = 64 * 1024;
-
 const deletionParamsSchema = z.object({ installId: installIdSchema });
 
 export function registerSubscriptionRoutes(
   server: FastifyInstance,
   { database, clock }: { database: Database; clock: Clock },
 ): void {
-  server.post('/subscription', { bodyLimit: MAX_BODY_BYTES }, async (request, reply) => {
+  server.post('/subscription', async (request, reply) => {
     const subscription = parseRequestInput(subscriptionRequestSchema, request.body);
     await saveSubscription(database, subscription, clock.now());
     return reply.code(204).send();

@@ -1,8 +1,8 @@
 import type { SubscriptionRequest } from '@centilitre/domain';
 import { sql } from 'kysely';
 
+import { lockInstall, lockKey } from '../database/advisoryLocks';
 import type { Database, DatabaseTransaction } from '../database/connection';
-import { lockKey } from '../database/lockKey';
 import { expandRules } from './expandRules';
 
 async function upsertSubscription(
@@ -61,6 +61,7 @@ export async function saveSubscription(
   const rules = expandRules(request.rules);
 
   await database.sql.transaction().execute(async (transaction) => {
+    await lockInstall(transaction, installId);
     await lockKey(transaction, pushToken);
     // A token belongs to one install: the last one that uploaded it.
     await transaction
@@ -89,11 +90,9 @@ export async function saveSubscription(
 
 /** Deletes every row that holds `installId`; rules, cooldowns and queued pushes cascade. */
 export async function deleteInstall(database: Database, installId: string): Promise<void> {
-  await database.sql
-    .with('deletedReportLimit', (query) =>
-      query.deleteFrom('reportLimit').where('installId', '=', installId),
-    )
-    .deleteFrom('subscription')
-    .where('installId', '=', installId)
-    .execute();
+  await database.sql.transaction().execute(async (transaction) => {
+    await lockInstall(transaction, installId);
+    await transaction.deleteFrom('reportLimit').where('installId', '=', installId).execute();
+    await transaction.deleteFrom('subscription').where('installId', '=', installId).execute();
+  });
 }

@@ -20,6 +20,8 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 /** The time for which a socket may be inactive while a request is in progress. */
 const SOCKET_TIMEOUT_MS = MINUTE_MS;
+/** Zero would disable the timeout. */
+const CLOSING_KEEP_ALIVE_MS = 1;
 const RATE_LIMIT_ADDRESS_COUNT = 100_000;
 const DATABASE_RETRY_SECONDS = 10;
 
@@ -69,6 +71,10 @@ export async function createServer(config: RelayConfig, logger: Logger): Promise
     frameworkErrors: sendError,
   });
   server.setErrorHandler(sendError);
+  // Closing ends only idle connections. One with a request in progress must end after its response.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = CLOSING_KEEP_ALIVE_MS;
+  });
 
   await server.register(rateLimit, {
     max: config.rateLimitPerMinute,

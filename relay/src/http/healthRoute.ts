@@ -1,10 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { getDataAge, MINUTE_MS, SECOND_MS, type SnapshotHeader } from '@centilitre/domain';
 import type { FastifyInstance } from 'fastify';
 
 import type { Clock } from '../clock';
 import type { SnapshotCache } from '../snapshot/snapshotCache';
+import { raceTimeout } from '../timers';
 
 const DATABASE_TIMEOUT_MS = 2 * SECOND_MS;
 /** Three polls have failed in a row. */
@@ -38,10 +37,11 @@ export function registerHealthRoute(
   { snapshotCache, getPushBacklogCount, pushPlatforms, clock }: HealthDependencies,
 ): void {
   server.get('/health', async (_request, reply) => {
-    const backlogCount = await Promise.race([
+    const backlogCount = await raceTimeout(
       getPushBacklogCount().catch(() => null),
-      setTimeout(DATABASE_TIMEOUT_MS, null, { ref: false }),
-    ]);
+      DATABASE_TIMEOUT_MS,
+      null,
+    );
     const header = snapshotCache.getState()?.header;
     const feed = header ? describeFeed(header, clock.now()) : null;
     const isFeedCurrent =

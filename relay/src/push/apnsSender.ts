@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@centilitre/domain';
 import apn from '@parse/node-apn';
 
+import { raceTimeout } from '../timers';
 import type { ApnsConfig } from './pushConfig';
 import type { ApnsEnvironment, PlatformSender, PushMessage, PushResult } from './pushSender';
 import {
@@ -13,6 +14,7 @@ import {
 type Failure = Omit<apn.ResponseFailure, 'device'>;
 
 const SEND_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
+const TIMEOUT_FAILURE: Failure = { error: new Error('send timed out') };
 const SERVER_ERROR_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 /** Reasons with status 400 that correcting `APNS_TOPIC` resolves. */
@@ -85,12 +87,8 @@ export function createApnsSender(config: ApnsConfig): PlatformSender {
     const provider = providers[message.apnsEnvironment];
     const notification = buildNotification(message, config.topic);
     // After a 500, the library waits for its session to close, forever if that is already destroyed.
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<Failure>((resolve) => {
-      timer = setTimeout(() => resolve({ error: new Error('send timed out') }), SEND_TIMEOUT_MS);
-    });
     const failure = provider.send(notification, message.pushToken).then(({ failed }) => failed[0]);
-    return Promise.race([failure, timeout]).finally(() => clearTimeout(timer));
+    return raceTimeout<Failure | undefined>(failure, SEND_TIMEOUT_MS, TIMEOUT_FAILURE);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 
 import type { AlertTables } from '../alerts/tables';
+import { limitIdleTime } from '../database/advisoryLocks';
 import type { Database, DatabaseTransaction } from '../database/connection';
 import type { PushPlatform } from './pushSender';
 
@@ -11,9 +12,6 @@ export type ClaimedPush = Selectable<AlertTables['queuedPush']> &
   >;
 
 const BATCH_SIZE = 250;
-
-/** Ends the transaction of a relay whose host vanished without closing its connection. */
-const CLAIM_TIMEOUT = '90s';
 
 const IS_DUE = sql<boolean>`next_attempt_at <= now()`;
 
@@ -31,9 +29,7 @@ export async function claimDuePushes(
     .innerJoin('subscription', 'subscription.id', 'queuedPush.subscriptionId')
     .where(IS_DUE);
 
-  await sql`set local idle_in_transaction_session_timeout = ${sql.lit(CLAIM_TIMEOUT)}`.execute(
-    transaction,
-  );
+  await limitIdleTime(transaction);
   // Unordered: the statistics lag behind a burst, so an order would join the whole queue each time.
   const lockedRows = await duePushes
     .select('queuedPush.id')

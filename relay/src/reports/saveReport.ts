@@ -1,7 +1,7 @@
 import { REPORT_INTERVAL_MS, toMilliEuros, type ReportRequest } from '@centilitre/domain';
 
+import { lockInstall } from '../database/advisoryLocks';
 import type { Database } from '../database/connection';
-import { lockKey } from '../database/lockKey';
 import { HttpError } from '../http/errors';
 
 /**
@@ -25,7 +25,7 @@ export async function saveReport(
   };
 
   await database.sql.transaction().execute(async (transaction) => {
-    await lockKey(transaction, installId.toLowerCase());
+    await lockInstall(transaction, installId);
     const insertedReport = await transaction
       .insertInto('report')
       .values({

@@ -4,6 +4,8 @@ import { DAY_MS, HOUR_MS } from '@centilitre/domain';
 import { describe, expect, test, vi } from 'vitest';
 
 import { pruneAlertData } from '../../src/alerts/pruneAlertData';
+import { postReport } from '../reports/reportFixtures';
+import { waitForBlockedQueries, withLockedTable } from '../support/databaseLocks';
 import { buildDieselStation, STATION_ID } from '../support/feedFixtures';
 import { createTestRelay } from '../support/testRelay';
 import {
@@ -64,6 +66,23 @@ describe('DELETE /subscription', () => {
 
     expect(send.mock.settledResults).toMatchObject([{ type: 'fulfilled' }]);
     await delivery;
+  });
+
+  test.for([
+    ['an upload', 'alertRule', subscribe],
+    ['a report', 'report', postReport],
+  ])('also deletes %s that is still in progress', async ([, tableName, sendWrite]) => {
+    const relay = await createTestRelay();
+    const requests = [];
+    await withLockedTable(relay.database, tableName, async () => {
+      requests.push(sendWrite(relay));
+      await waitForBlockedQueries(relay.database, 1);
+      requests.push(deleteSubscription(relay));
+      await waitForBlockedQueries(relay.database, 2);
+    });
+    await Promise.all(requests);
+
+    expect(await dumpDatabase(relay)).not.toContain(INSTALL_ID);
   });
 
   test('does not fail a concurrent poll', async () => {

@@ -15,8 +15,8 @@ export function buildRule(overrides: Partial<AlertRule> = {}): AlertRule {
   return { stationId: STATION_ID, fuels: ['diesel'], onDrop: true, onRestock: true, ...overrides };
 }
 
-export function postSubscription(relay: TestRelay, overrides: Partial<SubscriptionRequest> = {}) {
-  const payload = {
+export function buildSubscription(overrides: Partial<SubscriptionRequest> = {}) {
+  return {
     installId: INSTALL_ID,
     pushToken: PUSH_TOKEN,
     platform: 'ios',
@@ -24,6 +24,10 @@ export function postSubscription(relay: TestRelay, overrides: Partial<Subscripti
     rules: [buildRule()],
     ...overrides,
   };
+}
+
+export function postSubscription(relay: TestRelay, overrides: Partial<SubscriptionRequest> = {}) {
+  const payload = buildSubscription(overrides);
   return relay.server.inject({ method: 'POST', url: '/subscription', payload });
 }
 

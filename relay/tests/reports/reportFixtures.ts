@@ -5,8 +5,8 @@ import type { ReportRequest } from '@centilitre/domain';
 import { INSTALL_ID, type TestRelay } from '../alerts/subscriptionFixtures';
 import { STATION_ID } from '../support/feedFixtures';
 
-export function postReport(relay: TestRelay, overrides: Partial<ReportRequest> = {}) {
-  const payload = {
+export function buildReport(overrides: Partial<ReportRequest> = {}) {
+  return {
     id: randomUUID(),
     installId: INSTALL_ID,
     stationId: STATION_ID,
@@ -15,5 +15,8 @@ export function postReport(relay: TestRelay, overrides: Partial<ReportRequest> =
     createdAt: '2026-10-14T10:00:00Z',
     ...overrides,
   };
-  return relay.server.inject({ method: 'POST', url: '/reports', payload });
+}
+
+export function postReport(relay: TestRelay, overrides: Partial<ReportRequest> = {}) {
+  return relay.server.inject({ method: 'POST', url: '/reports', payload: buildReport(overrides) });
 }

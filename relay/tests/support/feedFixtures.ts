@@ -1,25 +1,14 @@
 import { parseParisTimestamp, type FuelCode } from '@centilitre/domain';
 
-import type { FeedStation } from '../../../dev/feed/feedFile';
+import { buildFeedStation, STATION_ID } from '../../../dev/tests/support/feedStation';
 
-export const STATION_ID = '35000001';
+export { buildFeedStation, STATION_ID };
+
 export const DEFAULT_TIME = '2026-10-14 14:00';
 
 /** Converts Paris wall-clock text, `YYYY-MM-DD HH:MM`, to an instant. */
 export function toInstant(time: string) {
   return parseParisTimestamp(`${time}:00`);
-}
-
-export function buildFeedStation(overrides: Partial<FeedStation> = {}): FeedStation {
-  return {
-    id: STATION_ID,
-    lat: 48.11,
-    lon: -1.68,
-    postcode: '35000',
-    address: 'Rue de Nantes',
-    city: 'Rennes',
-    ...overrides,
-  };
 }
 
 export function buildPrice(price: number | string, time = DEFAULT_TIME, fuel: FuelCode = 'diesel') {

@@ -1,13 +1,15 @@
-import { once } from 'node:events';
 import { createServer as createHttpServer, type ServerResponse } from 'node:http';
-import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { connect, createServer, type Server, type Socket } from 'node:net';
 
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
-async function listenOnLoopback(server: Server) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return (server.address() as AddressInfo).port;
+import { listenOnLoopback } from '../../../dev/providers/providerServer';
+
+async function listenDuringTest(server: Server) {
+  const { port, close } = await listenOnLoopback(server);
+  onTestFinished(close);
+  return port;
 }
 
 export type FeedResponder = (response: ServerResponse) => void;
@@ -22,8 +24,7 @@ export async function startFeedServer() {
     if (responders[path]) responders[path](response);
     else response.writeHead(404).end();
   });
-  const port = await listenOnLoopback(server);
-  onTestFinished(() => server.close().closeAllConnections());
+  const port = await listenDuringTest(server);
   return { baseUrl: `http://127.0.0.1:${port}/opendata/`, responders, requestedPaths };
 }
 
@@ -48,9 +49,8 @@ export async function startDatabaseProxy(databaseUrl: string) {
   });
 
   const proxyUrl = new URL(databaseUrl);
-  proxyUrl.host = `127.0.0.1:${await listenOnLoopback(server)}`;
+  proxyUrl.host = `127.0.0.1:${await listenDuringTest(server)}`;
   proxyUrl.searchParams.delete('host');
-  onTestFinished(() => void server.close());
   return {
     url: proxyUrl.href,
     setAvailable(value: boolean) {

@@ -6,25 +6,21 @@ import { decodeSnapshot, type FuelCode } from '@centilitre/domain';
 import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
 
-import { createTemporaryDatabase } from '../../../dev/database/localDatabases';
 import { buildFeedZip, type FeedStation } from '../../../dev/feed/feedFile';
 import { createFakePushSender } from '../../../dev/server/fakePushSender';
+import { createTestDatabase } from '../../../dev/tests/support/testDatabase';
 import { loadConfig } from '../../src/config';
 import { createRelay } from '../../src/createRelay';
 import { connectDatabase } from '../../src/database/connection';
 import type { FeedSource } from '../../src/feed/feedSource';
 import { DEFAULT_TIME, STATION_ID, toInstant } from './feedFixtures';
 
+export { createTestDatabase };
+
 interface TestRelayOptions {
   databaseUrl?: string;
   feedSource?: FeedSource;
   environment?: Record<string, string>;
-}
-
-export async function createTestDatabase() {
-  const database = await createTemporaryDatabase();
-  onTestFinished(database.drop);
-  return database.url;
 }
 
 export async function writeTemporaryFile(content: string | Buffer) {
@@ -104,6 +100,8 @@ export async function createTestRelay(options: TestRelayOptions = {}) {
       if (!result.isIngested) throw new Error(result.cause);
       return result;
     },
+    /** Queues the job that the cron schedule queues. */
+    queueScheduledPoll: () => database.pool.query("select graphile_worker.add_job('poll_feed')"),
     async pollDaily(stations: FeedStation[]) {
       zipBytes = await buildFeedZip(stations, 'daily');
       return relay.pollClosures();
