@@ -24,7 +24,7 @@ export const mapMessages = defineMessages({
       filteredTitle_one: 'Vos filtres masquent {{count}} station ici',
       filteredTitle_other: 'Vos filtres masquent {{count}} stations ici',
       clearFilters: 'Effacer les filtres',
-      noStationTitle: 'Aucune station ne vend de {{fuel}} ici',
+      noStationTitle: '{{fuel}}\u00a0: aucune station ici',
       noPriceTitle: 'Aucune station ouverte avec un prix à jour ici',
       showNearest: 'Voir la plus proche',
     },
