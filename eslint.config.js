@@ -15,6 +15,8 @@ function forbidWorkspaces(...workspaces) {
 
 const DEV_WORKSPACES = ['dev', 'preview', 'phone', 'e2e', 'benchmarks'];
 
+const ZOD_4 = { name: 'zod', message: 'Import zod/v3: Zod 4 adds 0.5 MB to the bundle.' };
+
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 const HERMES_RULES = {
   'no-restricted-globals': [
@@ -93,6 +95,7 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
+          paths: [ZOD_4],
           patterns: [
             forbidWorkspaces('mobile', 'relay', ...DEV_WORKSPACES),
             { regex: '^(node:|react|expo)', message: 'The domain has no I/O and no React.' },
@@ -129,6 +132,7 @@ export default defineConfig(
                 message: 'Import the single module: the index adds megabytes to the bundle.',
               }),
             ),
+            ZOD_4,
             { name: 'dayjs/plugin/timezone', message: 'Unreliable on Hermes; use toParisTime.' },
           ],
         },

@@ -1,5 +1,5 @@
 import { pushPayloadSchema, SECOND_MS } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FakePush } from './fakePush';
 

@@ -2,7 +2,7 @@ import { fuelCodeSchema, priceSchema, stationIdSchema } from '@centilitre/domain
 import { HttpError, parseRequestInput } from '@centilitre/relay/http/errors';
 import type { PollResult } from '@centilitre/relay/polling/pollResult';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ControllableClock } from './controllableClock';
 import type { FakePushSender } from './fakePushSender';
@@ -21,9 +21,9 @@ const faultBodySchema = z.object({
   mode: z.enum(FAULT_MODES),
 });
 const clockBodySchema = z.object({
-  now: z.iso.datetime({
+  now: z.string().datetime({
     offset: true,
-    error: 'must be an ISO instant such as 2026-10-10T20:20:00Z',
+    message: 'must be an ISO instant such as 2026-10-10T20:20:00Z',
   }),
 });
 

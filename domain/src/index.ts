@@ -1,6 +1,7 @@
 export * from './api/fields';
 export * from './api/history';
 export * from './api/report';
+export * from './api/schemaError';
 export * from './api/subscription';
 export * from './model';
 export * from './rules/alternatives';

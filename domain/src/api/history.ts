@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { fuelCodeSchema, stationIdSchema } from './fields';
 
@@ -11,10 +11,9 @@ function isValidDayCount(text: string): boolean {
 /** A number of Paris days, today included. */
 const daysParameterSchema = z
   .string()
-  .refine(isValidDayCount, {
-    error: (issue) =>
-      `must be between 1 and ${HISTORY_RETENTION_DAYS}, received ${String(issue.input)}`,
-  })
+  .refine(isValidDayCount, (text) => ({
+    message: `must be between 1 and ${HISTORY_RETENTION_DAYS}, received ${text}`,
+  }))
   .transform(Number);
 
 export const historyQuerySchema = z.object({
@@ -27,7 +26,7 @@ export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 const pricePointSchema = z.object({
   stationId: stationIdSchema,
   fuel: fuelCodeSchema,
-  date: z.iso.date(),
+  date: z.string().date(),
   price: z.number(),
 });
 export type PricePoint = z.infer<typeof pricePointSchema>;
@@ -41,9 +40,9 @@ export type StatsQuery = z.infer<typeof statsQuerySchema>;
 
 const nationalAverageSchema = z.object({
   fuel: fuelCodeSchema,
-  date: z.iso.date(),
+  date: z.string().date(),
   avgPrice: z.number(),
-  stationCount: z.int(),
+  stationCount: z.number().int(),
 });
 export type NationalAverage = z.infer<typeof nationalAverageSchema>;
 

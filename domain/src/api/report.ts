@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { HOUR_MS } from '../time/durations';
 import { fuelCodeSchema, installIdSchema, priceSchema, stationIdSchema } from './fields';
@@ -16,29 +16,31 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-const noteSchema = z
+export const noteSchema = z
   .string()
-  .refine((note) => countCharacters(note) <= MAX_NOTE_LENGTH, {
-    error: (issue) =>
-      `must have at most ${MAX_NOTE_LENGTH} characters, received ${countCharacters(String(issue.input))}`,
-  })
+  .refine(
+    (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
+    (note) => ({
+      message: `must have at most ${MAX_NOTE_LENGTH} characters, received ${countCharacters(note)}`,
+    }),
+  )
   .refine((note) => !note.includes('\0'), 'must not contain a NUL character');
 
 export const reportSchema = z
   .object({
-    id: z.uuid(),
+    id: z.string().uuid(),
     stationId: stationIdSchema,
     type: z.enum(REPORT_TYPES),
     fuel: fuelCodeSchema.nullish(),
     observedPrice: priceSchema.nullish(),
     note: noteSchema.nullish(),
-    createdAt: z.iso.datetime({ offset: true }),
+    createdAt: z.string().datetime({ offset: true }),
   })
   .refine((report) => report.type !== 'wrong_price' || Boolean(report.fuel), {
     path: ['fuel'],
-    error: 'is required when type is wrong_price',
+    message: 'is required when type is wrong_price',
   });
 export type Report = z.infer<typeof reportSchema>;
 
-export const reportRequestSchema = reportSchema.safeExtend({ installId: installIdSchema });
+export const reportRequestSchema = reportSchema.and(z.object({ installId: installIdSchema }));
 export type ReportRequest = z.infer<typeof reportRequestSchema>;

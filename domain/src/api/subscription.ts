@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { FUEL_CODES, LOCALES } from '../model';
 import { fuelCodeSchema, installIdSchema, priceSchema, stationIdSchema } from './fields';
@@ -29,12 +29,12 @@ export const subscriptionRequestSchema = z.object({
   /** iOS only. Defaults to `production`. */
   apnsEnvironment: z.enum(['sandbox', 'production']).nullish(),
   locale: z.enum(LOCALES),
-  rules: z
-    .array(alertRuleSchema)
-    .refine((rules) => countStations(rules) <= MAX_WATCHED_STATION_COUNT, {
-      error: (issue) =>
-        `must name at most ${MAX_WATCHED_STATION_COUNT} stations, received ${countStations(issue.input as AlertRule[])}`,
+  rules: z.array(alertRuleSchema).refine(
+    (rules) => countStations(rules) <= MAX_WATCHED_STATION_COUNT,
+    (rules) => ({
+      message: `must name at most ${MAX_WATCHED_STATION_COUNT} stations, received ${countStations(rules)}`,
     }),
+  ),
 });
 export type SubscriptionRequest = z.infer<typeof subscriptionRequestSchema>;
 

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
+import { describeSchemaError } from '../api/schemaError';
 import { SNAPSHOT_FORMAT, type SnapshotBody } from './format';
 
 export class SnapshotFormatError extends Error {
@@ -65,7 +66,7 @@ function assertEqualLengths(groupName: string, columns: Record<string, unknown[]
 export function validateSnapshotBody(body: unknown): SnapshotBody {
   const result = bodySchema.safeParse(body);
   if (!result.success) {
-    throw new SnapshotFormatError(`invalid snapshot body: ${z.prettifyError(result.error)}`);
+    throw new SnapshotFormatError(`invalid snapshot body: ${describeSchemaError(result.error)}`);
   }
   assertEqualLengths('stations', result.data.stations);
   assertEqualLengths('details', result.data.details);

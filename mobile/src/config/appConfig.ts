@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const extraSchema = z.object({
-  relayUrl: z.url('RELAY_URL must be set to a URL when the app is built'),
+  relayUrl: z.string().url('RELAY_URL must be set to a URL when the app is built'),
   mapboxToken: z.string().optional(),
 });
 

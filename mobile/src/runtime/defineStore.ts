@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
 import { STORE_KEY_PREFIX, type Runtime, type RuntimeFactory } from './runtime';
@@ -25,12 +25,14 @@ export interface PersistedStoreDefinition<State> extends RuntimeFactory<Persiste
   storageKey: string;
 }
 
+type StoredSchema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
 const DOCUMENT_FORMAT = 1;
 
 function parseStoredState(text: string | undefined): object {
   try {
     const { state } = JSON.parse(text ?? '{}') as { state?: unknown };
-    return z.looseObject({}).parse(state);
+    return z.record(z.unknown()).parse(state);
   } catch {
     // Absent or unreadable: every field takes its default.
     return {};
@@ -43,7 +45,7 @@ function parseStoredState(text: string | undefined): object {
  */
 export function definePersistedStore<State>(
   name: string,
-  schema: z.ZodType<State>,
+  schema: StoredSchema<State>,
 ): PersistedStoreDefinition<State> {
   const storageKey = STORE_KEY_PREFIX + name;
 
@@ -63,7 +65,7 @@ export function definePersistedStore<State>(
 }
 
 /** The schema of a stored list that drops its corrupt items and keeps the others. */
-export function defineStoredList<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+export function defineStoredList<Item>(itemSchema: StoredSchema<Item>): StoredSchema<Item[]> {
   return z
     .array(z.unknown())
     .transform((items) =>

@@ -1,5 +1,5 @@
 import { FRANCE_BOUNDS, isInBounds, type Coordinates } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { definePersistedStore } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';

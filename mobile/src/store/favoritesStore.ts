@@ -1,5 +1,5 @@
 import { MAX_WATCHED_STATION_COUNT, stationIdSchema, type Station } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useShallow } from 'zustand/react/shallow';
 
 import { definePersistedStore, defineStoredList } from '../runtime/defineStore';

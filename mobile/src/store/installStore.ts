@@ -1,6 +1,6 @@
 import { installIdSchema } from '@centilitre/domain';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { definePersistedStore, defineStore, defineStoredList } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';

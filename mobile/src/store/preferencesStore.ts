@@ -1,5 +1,5 @@
-import { fuelCodeSchema, LOCALES, RADIUS_OPTIONS_KM } from '@centilitre/domain';
-import { z } from 'zod';
+import { fuelCodeSchema, LOCALES, RADIUS_OPTIONS_KM, type RadiusKm } from '@centilitre/domain';
+import { z } from 'zod/v3';
 
 import { definePersistedStore } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';
@@ -8,7 +8,7 @@ import { useStoreState } from '../runtime/RuntimeProvider';
 const preferencesSchema = z.object({
   onboarded: z.boolean().catch(false),
   fuel: fuelCodeSchema.catch('diesel'),
-  radiusKm: z.literal(RADIUS_OPTIONS_KM).catch(10),
+  radiusKm: z.custom<RadiusKm>((value) => RADIUS_OPTIONS_KM.includes(value)).catch(10),
   sortOrder: z.enum(['price', 'distance']).catch('price'),
   combinesSp95AndE10: z.boolean().catch(false),
   fillVolumeLitres: z.number().positive().catch(50),

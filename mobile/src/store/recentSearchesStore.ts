@@ -1,5 +1,5 @@
 import type { SearchResult } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { definePersistedStore, defineStoredList } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';

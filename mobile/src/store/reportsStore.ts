@@ -1,5 +1,5 @@
 import { REPORT_INTERVAL_MS, reportSchema, type Report } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { definePersistedStore, defineStoredList } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';
@@ -10,7 +10,7 @@ const MAX_REPORT_COUNT = 100;
 const storedReportSchema = z.object({
   report: reportSchema,
   status: z.enum(['queued', 'sent', 'failed']),
-  attemptCount: z.int().nonnegative(),
+  attemptCount: z.number().int().nonnegative(),
   lastAttemptAt: z.number().nullable(),
   /** The cause of the last failed attempt. */
   failure: z.enum(['unavailable', 'rejected', 'duplicate']).nullable(),

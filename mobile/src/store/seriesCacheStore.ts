@@ -1,5 +1,5 @@
 import { fuelCodeSchema, type FuelCode } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { definePersistedStore, defineStoredList } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';
@@ -21,7 +21,7 @@ const fuelAveragesSchema = z.object({
   fuel: fuelCodeSchema,
   series: dailySeriesSchema,
   /** The number of prices behind the last day's average. */
-  stationCount: z.int(),
+  stationCount: z.number().int(),
 });
 export type FuelAverages = z.infer<typeof fuelAveragesSchema>;
 

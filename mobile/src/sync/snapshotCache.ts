@@ -1,5 +1,5 @@
 import { applySnapshotBodies, encodeSnapshot, type Snapshot } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { StorageService } from '../services/storage';
 import {

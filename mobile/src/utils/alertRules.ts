@@ -11,7 +11,7 @@ import {
   type FuelCode,
   type FuelPrice,
 } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const fuelRuleSchema = z.object({
   fuel: fuelCodeSchema,

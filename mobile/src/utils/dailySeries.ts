@@ -1,10 +1,10 @@
 import { addDays, countDaysBetween, toMilliEuros, type IsoDate } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const dailySeriesSchema = z.object({
-  endDate: z.iso.date(),
+  endDate: z.string().date(),
   /** One value per day up to `endDate`, in thousandths of a euro. Null is a day without a price. */
-  pricesMilli: z.array(z.int().nullable()),
+  pricesMilli: z.array(z.number().int().nullable()),
 });
 export type DailySeries = z.infer<typeof dailySeriesSchema>;
 

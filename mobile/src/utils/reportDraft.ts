@@ -1,8 +1,8 @@
 import {
   FUEL_CODES,
+  noteSchema,
   parsePriceInput,
   priceSchema,
-  reportSchema,
   type FuelCode,
   type Report,
   type ReportType,
@@ -50,6 +50,6 @@ export function parseReportDraft(draft: ReportDraft): DraftResult {
   if (type === 'wrong_price') return parseWrongPriceDraft(draft);
 
   const note = draft.note.trim() || null;
-  if (!reportSchema.shape.note.safeParse(note).success) return { error: 'note' };
+  if (note !== null && !noteSchema.safeParse(note).success) return { error: 'note' };
   return { content: { type, fuel: type === 'out_of_stock' ? draft.shortageFuel : null, note } };
 }

@@ -1,6 +1,6 @@
 import { installIdSchema, subscriptionRequestSchema } from '@centilitre/domain';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Clock } from '../clock';
 import type { Database } from '../database/connection';

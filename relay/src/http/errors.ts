@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { describeSchemaError } from '@centilitre/domain';
+import type { z } from 'zod/v3';
 
 /** An error that the relay answers as `{ code, message }`. */
 export class HttpError extends Error {
@@ -16,11 +17,11 @@ export class HttpError extends Error {
 }
 
 /** @throws HttpError with status 400, naming the first invalid field. */
-export function parseRequestInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+export function parseRequestInput<Output>(
+  schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
+  input: unknown,
+): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-
-  const [issue] = result.error.issues;
-  const fieldName = issue?.path.join('.') || 'body';
-  throw new HttpError(400, 'invalid_request', `${fieldName}: ${issue?.message}`);
+  throw new HttpError(400, 'invalid_request', describeSchemaError(result.error));
 }

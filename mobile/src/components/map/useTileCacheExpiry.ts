@@ -1,5 +1,5 @@
 import { DAY_MS } from '@centilitre/domain';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { definePersistedStore, reportWriteFailure } from '../../runtime/defineStore';
