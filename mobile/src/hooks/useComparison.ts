@@ -5,12 +5,10 @@ import {
   countFilteredOutOffers,
   detectShortage,
   findNearestOffers,
-  type Comparison,
-  type NearestOffers,
-  type Shortage,
 } from '@centilitre/domain';
 import { useMemo } from 'react';
 
+import type { ComparisonResult } from '../components/compare/compareItems';
 import { useCenter } from '../store/centerStore';
 import { useNow } from '../store/clockStore';
 import { useFilters } from '../store/filtersStore';
@@ -18,20 +16,6 @@ import { usePreference } from '../store/preferencesStore';
 import { useSelectedFuel } from '../store/selectedFuelStore';
 import { useSnapshot } from '../store/snapshotStore';
 import { useAreFuelsCombined, useOffers, useUnfilteredOffers } from './useOffers';
-
-/** What to propose when no station in the radius is eligible. */
-export interface Alternatives extends NearestOffers {
-  filteredOutCount: number;
-}
-
-export interface ComparisonResult {
-  comparison: Comparison;
-  shortage: Shortage | null;
-  /** Null when there is a cheapest station. */
-  alternatives: Alternatives | null;
-  /** The stations that comparing SP95 and E10 together would add, when that is worth proposing. */
-  combinedGainCount: number;
-}
 
 /** Compares the selected fuel in the chosen radius. Null without a snapshot or a centre. */
 export function useComparison(): ComparisonResult | null {

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Alternatives } from '../../hooks/useComparison';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { clearFilters } from '../../store/filtersStore';
 import { updatePreferences, usePreference } from '../../store/preferencesStore';
 import { Button } from '../ui/Button';
 import { StatusMessage } from '../ui/StatusMessage';
+import type { Alternatives } from './compareItems';
 
 interface EmptyComparisonProps {
   comparison: Comparison;

@@ -3,10 +3,24 @@ import {
   getPriceTier,
   type Comparison,
   type NearbyOffer,
+  type NearestOffers,
   type PriceTier,
+  type Shortage,
 } from '@centilitre/domain';
 
-import type { Alternatives, ComparisonResult } from '../../hooks/useComparison';
+/** What to propose when no station in the radius is eligible. */
+export interface Alternatives extends NearestOffers {
+  filteredOutCount: number;
+}
+
+export interface ComparisonResult {
+  comparison: Comparison;
+  shortage: Shortage | null;
+  /** Null when there is a cheapest station. */
+  alternatives: Alternatives | null;
+  /** The stations that comparing SP95 and E10 together would add, when that is worth proposing. */
+  combinedGainCount: number;
+}
 
 type SectionName =
   'ranked' | 'outdated' | 'outOfStock' | 'closed' | 'nearestSeller' | 'nearestEligible';
