@@ -27,6 +27,8 @@ export const baseConfig = {
     locale: 'en-GB',
     // Not Paris, which would hide a dependence on the phone's time zone.
     timezoneId: 'America/New_York',
+    // Chromium treats a page that was served offline as public, and keeps it from a local relay.
+    permissions: ['local-network-access'],
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },

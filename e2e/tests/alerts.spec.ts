@@ -90,8 +90,6 @@ test('check 11: deletion returns to onboarding and empties the relay', async ({
 });
 
 test('a deletion made offline reaches the relay after a restart', async ({ app, page, relay }) => {
-  // Chromium treats a page that was served offline as public, and so keeps it from the local relay.
-  await page.context().grantPermissions(['local-network-access']);
   await watchDiesel({ app, page, relay });
   await app.setAirplaneMode(true);
   await deleteMyData(page);
