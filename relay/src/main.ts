@@ -9,7 +9,7 @@ import { createHttpFeedSource } from './feed/feedSource';
 import { createPushSender } from './push/createPushSender';
 import { loadPushConfig } from './push/pushConfig';
 
-/** The listeners stay, because npm forwards a signal that the relay may also receive directly. */
+/** The listeners stay, so that a repeated signal does not interrupt the stop. */
 function waitForStopSignal(): Promise<NodeJS.Signals> {
   return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }

@@ -40,7 +40,6 @@ test('SIGTERM lets a poll finish', async ({ providers }) => {
   expect(await drop.relay.getPrice()).toMatchObject({ price: 1.7 });
 });
 
-// A service manager signals npm and the relay, and npm forwards its own signal.
 test('a second SIGTERM does not interrupt the stop', async ({ providers }) => {
   const relayProcess = await beginStopDuringPoll(await prepareDrop(providers));
   relayProcess.sendSignal('SIGTERM');
