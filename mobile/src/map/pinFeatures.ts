@@ -1,5 +1,4 @@
 import { formatPrice, FUEL_NAMES, toEuros, type Locale, type Offer } from '@centilitre/domain';
-import type { Feature, Point } from 'geojson';
 
 import { buildPointFeature, stringifyFeatures } from './geoJson';
 import { MAX_PILL_LABEL_LENGTH } from './pinShapes';
@@ -19,25 +18,26 @@ interface PinProperties {
   shape: 'pill' | 'wide-pill';
 }
 
-function formatPinLabel(offer: Offer, options: PinLabelOptions): string {
+function formatPinLabel(offer: Offer, options: PinLabelOptions, priceTexts: string[]): string {
   const { status, priceMilli, fuelPrice } = offer;
   if (status !== 'eligible' && status !== 'stale') return options.statusLabels[status];
   if (priceMilli === null || fuelPrice === null) return options.statusLabels.outlier;
-  const price = formatPrice(toEuros(priceMilli), options.locale);
+  const price = (priceTexts[priceMilli] ??= formatPrice(toEuros(priceMilli), options.locale));
   return options.namesFuel ? `${FUEL_NAMES[options.locale][fuelPrice.fuel]} ${price}` : price;
-}
-
-function buildPinFeature(offer: Offer, options: PinLabelOptions): Feature<Point, PinProperties> {
-  const label = formatPinLabel(offer, options);
-  return buildPointFeature(offer.station, {
-    id: offer.station.id,
-    label,
-    price: offer.status === 'eligible' ? (offer.priceMilli ?? 0) : 0,
-    shape: label.length > MAX_PILL_LABEL_LENGTH ? 'wide-pill' : 'pill',
-  });
 }
 
 /** Holds nothing that depends on the camera, the selection or the favorites. */
 export function buildPinGeoJson(offers: readonly Offer[], options: PinLabelOptions): string {
-  return stringifyFeatures(offers.map((offer) => buildPinFeature(offer, options)));
+  // Thousands of pins share a few hundred prices.
+  const priceTexts: string[] = [];
+  const features = offers.map((offer) => {
+    const label = formatPinLabel(offer, options, priceTexts);
+    return buildPointFeature<PinProperties>(offer.station, {
+      id: offer.station.id,
+      label,
+      price: offer.status === 'eligible' ? (offer.priceMilli ?? 0) : 0,
+      shape: label.length > MAX_PILL_LABEL_LENGTH ? 'wide-pill' : 'pill',
+    });
+  });
+  return stringifyFeatures(features);
 }
