@@ -28,7 +28,7 @@ export function useCenter(): Coordinates | null {
   return useChosenCenter() ?? (position && isInBounds(position, FRANCE_BOUNDS) ? position : null);
 }
 
-/** Rounds to about 100 m: a point picked on a map centred on the driver is their exact position. */
+/** Rounds to about 100 m, which is enough for a radius of 5 km or more. */
 export function chooseCenter(runtime: Runtime, { lat, lon, label }: ChosenCenter): void {
   const roundDegrees = (degrees: number): number => Number(degrees.toFixed(CENTER_DECIMAL_COUNT));
   const chosenCenter = { lat: roundDegrees(lat), lon: roundDegrees(lon), label };

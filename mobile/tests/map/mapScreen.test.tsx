@@ -270,6 +270,12 @@ describe('centre picker', () => {
     expectCameraNear(map, LYON);
   });
 
+  test('picking the position itself does not store it', async () => {
+    const { storage } = await launchMap({}, undefined, '/pick-center');
+    await pressByRole('button', 'Compare around here');
+    expect(JSON.parse(storage.values.get('store/center')).state.chosenCenter).toBeNull();
+  });
+
   test('a point far from France cannot be picked', async () => {
     const { map } = await launchMap({}, undefined, '/pick-center');
     await panMap(map, MADRID);

@@ -16,7 +16,7 @@ import { buildPositionSource, buildRadiusSource } from '../../map/markerSources'
 import { fitCamera, getRadiusBounds } from '../../map/viewport';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import type { MapHandle } from '../../services/map';
-import { chooseCenter, useCenter } from '../../store/centerStore';
+import { chooseCenter, clearChosenCenter, useCenter } from '../../store/centerStore';
 import { usePosition } from '../../store/locationStore';
 import { usePreference } from '../../store/preferencesStore';
 import { SCREEN_MARGIN } from '../../theme/layout';
@@ -31,6 +31,7 @@ import { MapAttribution } from './MapAttribution';
 import { MapCanvas } from './MapCanvas';
 import { OverlayGroup } from './OverlayGroup';
 
+const AROUND_ME_DISTANCE_KM = 0.3;
 const MAX_IN_TOWN_DISTANCE_KM = 2;
 /** The widest radius: a point farther than this from every town has no station to compare. */
 const MAX_TOWN_DISTANCE_KM = 50;
@@ -85,7 +86,12 @@ export function PickCenterScreen(): ReactElement {
 
   function handleConfirm(): void {
     if (label === null) return;
-    chooseCenter(runtime, { lat: camera.lat, lon: camera.lon, label });
+    // The map opens on the driver, whose position must never be stored.
+    if (position && computeDistanceKm(camera, position) <= AROUND_ME_DISTANCE_KM) {
+      clearChosenCenter(runtime);
+    } else {
+      chooseCenter(runtime, { lat: camera.lat, lon: camera.lon, label });
+    }
     navigateBack();
   }
 
