@@ -1,7 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import tailwind from 'eslint-plugin-tailwindcss';
-import typescript from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/tests/**', 'e2e/**', 'checks/**'];
 const APP_FILES = ['mobile/index.tsx', 'mobile/app/**', 'mobile/src/**'];
@@ -55,7 +55,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.recommended],
+    extends: [typescriptConfigs.recommended],
     rules: {
       // TypeScript checks these, and the plugin's own resolution doubles the lint time.
       'import/namespace': 'off',

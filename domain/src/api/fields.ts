@@ -10,11 +10,9 @@ export const fuelCodeSchema = z.enum(FUEL_CODES);
 export const installIdSchema = z.string().uuid();
 
 /** Euros per litre. */
-export const priceSchema = z
-  .number()
-  .refine(isPriceInRange, (price) => ({
-    message: `must be between ${MIN_PRICE} and ${MAX_PRICE}, received ${price}`,
-  }));
+export const priceSchema = z.number().refine(isPriceInRange, (price) => ({
+  message: `must be between ${MIN_PRICE} and ${MAX_PRICE}, received ${price}`,
+}));
 
 export interface ApiErrorBody {
   code: string;
