@@ -5,6 +5,7 @@ import { installStore, retireInstall } from '../store/installStore';
 import { deletionFailureStore, processDeletionQueue } from '../sync/deletionQueue';
 import { useConnectivityEffect } from './useConnectivityEffect';
 import { useForegroundEffect } from './useForegroundEffect';
+import { useLateUploadEffect } from './useLateUploadEffect';
 import { useRetryWithBackoff } from './useRetryWithBackoff';
 
 /**
@@ -42,5 +43,6 @@ export function useDeletionQueue(): void {
   const failureCount = useStoreState(deletionFailureStore, (state) => state.failureCount);
   useForegroundEffect(processDeletionQueue);
   useConnectivityEffect(processDeletionQueue);
+  useLateUploadEffect(processDeletionQueue);
   useRetryWithBackoff(processDeletionQueue, failureCount);
 }

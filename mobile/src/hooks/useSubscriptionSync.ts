@@ -10,6 +10,7 @@ import { syncSubscription } from '../sync/subscriptionSync';
 import { useConnectivityEffect } from './useConnectivityEffect';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useFormatter } from './useFormatter';
+import { useLateUploadEffect } from './useLateUploadEffect';
 import { useRetryWithBackoff } from './useRetryWithBackoff';
 
 /** Syncs the subscription whenever one of its inputs may have changed. */
@@ -27,5 +28,6 @@ export function useSubscriptionSync(): void {
   useEffect(() => watchTokenRotation(runtime, () => void syncSubscription(runtime)), [runtime]);
   useForegroundEffect(syncSubscription);
   useConnectivityEffect(syncSubscription);
+  useLateUploadEffect(syncSubscription);
   useRetryWithBackoff(syncSubscription, useSubscriptionStatus().failureCount);
 }

@@ -15,6 +15,8 @@ export const installStore = definePersistedStore(
     installId: installIdSchema.nullable().catch(null),
     /** Former ids whose deletion the relay has not confirmed yet. */
     deletionQueue: defineStoredList(installIdSchema),
+    /** The start times of recent uploads that the relay has not confirmed, oldest first. */
+    unconfirmedUploadTimes: defineStoredList(z.number()),
     /** The state of the push token with Apple or Google. */
     pushRegistration: z.enum(['none', 'active', 'revoking']).catch('none'),
   }),

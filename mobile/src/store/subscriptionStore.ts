@@ -12,7 +12,13 @@ export const subscriptionStore = definePersistedStore(
     mayExist: z.boolean().catch(false),
     /** The last accepted upload, in two JSON parts. Null while the relay's content is uncertain. */
     confirmedUpload: z
-      .object({ recipient: z.string(), settings: z.string(), uploadedAt: z.number() })
+      .object({
+        recipient: z.string(),
+        settings: z.string(),
+        uploadedAt: z.number(),
+        /** An earlier upload may have been applied after this one. */
+        needsRepeat: z.boolean(),
+      })
       .nullable()
       .catch(null),
   }),

@@ -2,6 +2,7 @@ import { defineStore } from '../runtime/defineStore';
 import type { Runtime } from '../runtime/runtime';
 import { installStore, isInstallRetired } from '../store/installStore';
 import { createSerialTask } from '../utils/serialTask';
+import { isLateUploadPossible } from './lateUploads';
 
 /** Counts consecutive failed runs. */
 export const deletionFailureStore = defineStore({ failureCount: 0 });
@@ -11,8 +12,10 @@ async function deleteQueuedInstalls(runtime: Runtime): Promise<void> {
   const { deletionQueue } = store.getState();
   // An upload that is still in flight would recreate what the DELETE removes.
   await runtime.previousRequestsSettled;
+  const needsRepeat = isLateUploadPossible(runtime);
   for (const installId of deletionQueue) {
     await runtime.services.relay.deleteSubscription(installId);
+    if (needsRepeat) continue;
     store.setState((state) => ({
       deletionQueue: state.deletionQueue.filter((queuedId) => queuedId !== installId),
     }));

@@ -13,6 +13,7 @@ import {
 } from '../store/reportsStore';
 import { createSerialTask } from '../utils/serialTask';
 import { withTimeout } from '../utils/withTimeout';
+import { recordUpload } from './lateUploads';
 
 /**
  * The delay before each attempt. A report fails when it has used them all. The first retry is
@@ -44,7 +45,7 @@ async function attemptDelivery(runtime: Runtime, stored: StoredReport): Promise<
   const { report } = stored;
   try {
     const installId = await ensureInstallId(runtime);
-    await runtime.services.relay.sendReport({ ...report, installId });
+    await recordUpload(runtime, () => runtime.services.relay.sendReport({ ...report, installId }));
     updateDeliveryState(runtime, report.id, { status: 'sent', failure: null });
   } catch (error) {
     const hasResponse = error instanceof RelayError && error.status !== null;

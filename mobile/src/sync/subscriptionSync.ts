@@ -10,6 +10,7 @@ import { refreshPushPermission } from '../store/pushPermissionStore';
 import { subscriptionStatusStore, subscriptionStore } from '../store/subscriptionStore';
 import { listAlertRules } from '../utils/alertRules';
 import { createSerialTask } from '../utils/serialTask';
+import { isLateUploadPossible, recordUpload } from './lateUploads';
 import { ensurePushToken } from './pushToken';
 
 /** Far below the relay's 365-day expiry, to also restore a subscription that it has dropped. */
@@ -33,8 +34,9 @@ async function removeSubscription(runtime: Runtime): Promise<void> {
 
   runtime.get(subscriptionStatusStore).setState({ isPending: true });
   store.setState({ confirmedUpload: null });
+  const needsRepeat = isLateUploadPossible(runtime);
   await runtime.services.relay.deleteSubscription(installId);
-  store.setState({ mayExist: false });
+  store.setState({ mayExist: needsRepeat });
 }
 
 async function uploadSubscription(runtime: Runtime, alertSettings: AlertSettings): Promise<void> {
@@ -50,7 +52,8 @@ async function uploadSubscription(runtime: Runtime, alertSettings: AlertSettings
 
   if (confirmedUpload?.settings === settings && confirmedUpload.recipient === recipient) {
     // The absolute value covers a phone clock that was set back.
-    if (Math.abs(Date.now() - confirmedUpload.uploadedAt) < RENEWAL_INTERVAL_MS) return;
+    const ageMs = Math.abs(Date.now() - confirmedUpload.uploadedAt);
+    if (ageMs < RENEWAL_INTERVAL_MS && !confirmedUpload.needsRepeat) return;
   } else {
     statusStore.setState({ isPending: true });
     store.setState({ mayExist: true, confirmedUpload: null });
@@ -59,8 +62,10 @@ async function uploadSubscription(runtime: Runtime, alertSettings: AlertSettings
   // The token can take seconds to arrive. If the settings changed meanwhile, the next run is queued.
   if (JSON.stringify(await readAlertSettings(runtime)) !== settings) return;
 
-  await runtime.services.relay.uploadSubscription({ installId, ...token, ...alertSettings });
-  store.setState({ confirmedUpload: { recipient, settings, uploadedAt: Date.now() } });
+  const needsRepeat = isLateUploadPossible(runtime);
+  const request = { installId, ...token, ...alertSettings };
+  await recordUpload(runtime, () => runtime.services.relay.uploadSubscription(request));
+  store.setState({ confirmedUpload: { recipient, settings, uploadedAt: Date.now(), needsRepeat } });
 }
 
 function createSubscriptionTask(runtime: Runtime): () => Promise<void> {

@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { FIXTURE_NOW } from '../../../dev/fixtures/stations';
 import { RelayError } from '../../src/api/relayError';
+import { LATE_UPLOAD_WINDOW_MS } from '../../src/sync/lateUploads';
 import { createPhone, LECLERC, listSubscriptions } from '../favorites/favoriteFixtures';
 import { writeStoredState } from '../support/fakeServices';
 import {
@@ -34,6 +35,18 @@ function delayCalls(service, method) {
     resolveDelay();
     await advanceTime();
   };
+}
+
+/** Makes the next upload time out. The returned function delivers it to the relay afterwards. */
+function timeOutNextUpload({ relay }) {
+  const { uploadSubscription } = relay;
+  const upload = jest.spyOn(relay, 'uploadSubscription');
+  upload.mockRejectedValueOnce(new RelayError('timeout'));
+  return () => uploadSubscription(upload.mock.calls[0][0]);
+}
+
+function waitForLateUploadWindow() {
+  return advanceTime(LATE_UPLOAD_WINDOW_MS + 2 * SECOND_MS);
 }
 
 describe('sync', () => {
@@ -129,6 +142,26 @@ describe('sync', () => {
     expect(listWatchedFuels(services)).toEqual(['diesel']);
   });
 
+  test('an upload that the relay applies after a newer one is corrected', async () => {
+    const services = await renderApp(ALERTS_URL, createPhone());
+    const deliverLateUpload = timeOutNextUpload(services);
+    await pressByRole('checkbox', 'E10');
+    await pressByRole('checkbox', 'Diesel');
+    await deliverLateUpload();
+    await waitForLateUploadWindow();
+    expect(listWatchedFuels(services)).toEqual(['e10']);
+  });
+
+  test('an upload that the relay applies after the last rule was removed is deleted', async () => {
+    const services = createPhone();
+    const deliverLateUpload = timeOutNextUpload(services);
+    await renderApp(ALERTS_URL, services);
+    await pressByRole('checkbox', 'Diesel');
+    await deliverLateUpload();
+    await waitForLateUploadWindow();
+    expect(listSubscriptions(services)).toEqual([]);
+  });
+
   test('a token that arrives after the rules were removed is not sent', async () => {
     const services = createPhone();
     const releaseToken = delayCalls(services.push, 'getToken');
@@ -211,6 +244,18 @@ describe('deletion', () => {
     await deleteMyData();
     await releaseUploads();
     expect(listSubscriptions(services)).toEqual([]);
+  });
+
+  test('an upload that the relay applies after the DELETE is deleted, across a restart', async () => {
+    const services = createPhone();
+    const deliverLateUpload = timeOutNextUpload(services);
+    await renderApp('/settings', services);
+    await deleteMyData();
+    await relaunchApp('/', services);
+    await deliverLateUpload();
+    await waitForLateUploadWindow();
+    expect(listSubscriptions(services)).toEqual([]);
+    expect(screen.queryByText('Deletion pending')).toBeNull();
   });
 
   test('a token that arrives after the deletion is not uploaded', async () => {

@@ -173,6 +173,7 @@ describe('storage', () => {
   test('a corrupt report loses only itself', async () => {
     await submitReport();
     const validReport = await submitReport({ stationId: '35000002' });
+    await runtime.close();
     const { values } = services.storage;
     values.set('store/reports', values.get('store/reports').replace('35000001', 'corrupt'));
     expect(listReports(await loadRuntime(services))).toMatchObject([{ report: validReport }]);
