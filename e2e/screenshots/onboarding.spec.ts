@@ -19,3 +19,9 @@ test('unknown link', async ({ app, nationalRelay, capture }) => {
   await app.launch(nationalRelay, '/unknown');
   await capture('not-found');
 });
+
+test('unreadable store', async ({ app, nationalRelay, capture }) => {
+  // Like Android, the preview's storage cannot read a value above 2 MB.
+  await app.launch(nationalRelay, '/', { stores: { filters: 'x'.repeat(2_200_000) } });
+  await capture('unreadable-store');
+});

@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
-import { STORE_KEY_PREFIX, type Runtime, type RuntimeFactory } from './runtime';
+import type { Runtime, RuntimeFactory } from './runtime';
+import { STORE_KEY_PREFIX } from './storedDocuments';
 
 export type StoreDefinition<State> = RuntimeFactory<StoreApi<State>>;
 

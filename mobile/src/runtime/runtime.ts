@@ -1,8 +1,7 @@
 import type { Services } from '../services/types';
 import { createClosableRelay } from './closableRelay';
 import { createOrderedStorage, type OrderedStorage } from './orderedStorage';
-
-export const STORE_KEY_PREFIX = 'store/';
+import { readStoredDocuments } from './storedDocuments';
 
 /** Creates something that exists once per runtime, such as a store or a request queue. */
 export type RuntimeFactory<Instance> = (runtime: Runtime) => Instance;
@@ -31,10 +30,7 @@ export async function loadRuntime(
   { storage, ...services }: Services,
   previousRequestsSettled: Promise<unknown> = Promise.resolve(),
 ): Promise<Runtime> {
-  const storeKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(STORE_KEY_PREFIX));
-  const entries = await Promise.all(
-    storeKeys.map(async (key) => [key, (await storage.getItem(key)) ?? ''] as const),
-  );
+  const storedDocuments = await readStoredDocuments(storage);
   const instances = new Map<RuntimeFactory<unknown>, unknown>();
   const relay = createClosableRelay(services.relay);
   let isClosed = false;
@@ -42,7 +38,7 @@ export async function loadRuntime(
   const runtime: Runtime = {
     services: { ...services, relay },
     storage: createOrderedStorage(storage),
-    storedDocuments: new Map(entries),
+    storedDocuments,
     get<Instance>(factory: RuntimeFactory<Instance>) {
       if (!instances.has(factory)) instances.set(factory, factory(runtime));
       return instances.get(factory) as Instance;

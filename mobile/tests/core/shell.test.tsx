@@ -119,11 +119,32 @@ describe('storage', () => {
     expect(screen.getByRole('radio', { name: 'E85' })).toBeChecked();
   });
 
-  test('an unreadable store leaves the others whole', async () => {
+  test('a truncated store leaves the others whole', async () => {
     const services = createFakeServices();
     services.storage.values.set('store/filters', '{"format":1,"sta');
     await renderApp('/compare', services);
     expect(screen.getByText('1.789')).toBeOnTheScreen();
+  });
+
+  describe('a store that fails to read', () => {
+    beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+    afterEach(() => console.error.mockRestore());
+
+    test('keeps its data when the failure was transient', async () => {
+      const services = createFakeServices({ preferences: { fuel: 'e85' } });
+      jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
+      await renderApp('/compare', services);
+      await pressByRole('button', 'Try again');
+      expect(screen.getByRole('radio', { name: 'E85' })).toBeChecked();
+    });
+
+    test('can be erased without the others', async () => {
+      const services = createFakeServices({ preferences: { fuel: 'e85' } });
+      services.storage.values.set('store/filters', 'x'.repeat(3_000_000));
+      await renderApp('/compare', services);
+      await pressByRole('button', 'Erase the unreadable data');
+      expect(screen.getByRole('radio', { name: 'E85' })).toBeChecked();
+    });
   });
 
   test('a failed write is shown', async () => {

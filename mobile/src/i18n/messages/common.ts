@@ -12,6 +12,8 @@ export const commonMessages = defineMessages({
     back: 'Retour',
     close: 'Fermer',
     cancel: 'Annuler',
+    undo: 'Annuler',
+    save: 'Enregistrer',
     retry: 'Réessayer',
     loading: 'Chargement',
     openSettings: 'Ouvrir les réglages',
@@ -76,6 +78,12 @@ export const commonMessages = defineMessages({
       title: 'Un problème est survenu',
       message: 'Cet écran n’a pas pu s’afficher. Vos favoris et vos réglages sont conservés.',
     },
+    unreadable: {
+      title: 'Des données sont illisibles',
+      message:
+        'Réessayez, ou redémarrez le téléphone. Si cela ne suffit pas, effacez-les\u00a0: le reste est conservé.',
+      discard: 'Effacer les données illisibles',
+    },
     notFound: {
       title: 'Page introuvable',
       message: 'Ce lien ne mène nulle part dans Centilitre.',
@@ -93,6 +101,8 @@ export const commonMessages = defineMessages({
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',
+    undo: 'Undo',
+    save: 'Save',
     retry: 'Try again',
     loading: 'Loading',
     openSettings: 'Open settings',
@@ -160,6 +170,12 @@ export const commonMessages = defineMessages({
     crash: {
       title: 'Something went wrong',
       message: 'This screen could not be shown. Your favorites and settings are safe.',
+    },
+    unreadable: {
+      title: 'Some data cannot be read',
+      message:
+        'Try again, or restart your phone. If that does not help, erase it: the rest is kept.',
+      discard: 'Erase the unreadable data',
     },
     notFound: {
       title: 'Page not found',
