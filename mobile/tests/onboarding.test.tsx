@@ -1,7 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
+import { buildStation } from '../../dev/fixtures/stations';
 import { createFakeServices } from './support/fakeServices';
-import { pressByRole, relaunchApp, renderApp } from './support/renderApp';
+import { advanceTime, pressByRole, relaunchApp, renderApp } from './support/renderApp';
 
 function launchFreshInstall(promptAnswer = 'granted') {
   const services = createFakeServices({ preferences: { onboarded: false } });
@@ -25,6 +27,17 @@ test('accepting both requests grants them and leads to the Map', async () => {
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
 });
 
+test('the alert settings know of a permission granted during onboarding', async () => {
+  await launchFreshInstall();
+  await pressByRole('button', 'Continue');
+  await pressByRole('button', 'Not now');
+  await pressByRole('button', 'Allow notifications');
+  act(() => router.navigate(`/alerts/${buildStation().id}`));
+  await advanceTime();
+  expect(screen.getByText('Fuels to watch')).toBeOnTheScreen();
+  expect(screen.queryByText('Allow notifications')).toBeNull();
+});
+
 test('skipping both requests shows no system prompt', async () => {
   const { location, push } = await launchFreshInstall();
   await skipRemainingSteps();
@@ -35,7 +48,7 @@ test('refusing location explains how the app works without it', async () => {
   await launchFreshInstall('blocked');
   await pressByRole('button', 'Continue');
   await pressByRole('button', 'Use my location');
-  expect(screen.getByText('Everything works without your location')).toBeOnTheScreen();
+  expect(screen.getByText('Everything works without your location.')).toBeOnTheScreen();
 });
 
 test('refusing notifications still leads to the Map', async () => {

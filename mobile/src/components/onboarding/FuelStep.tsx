@@ -1,15 +1,17 @@
 import type { FuelCode } from '@centilitre/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { usePreference } from '../../store/preferencesStore';
 import { setPreferredFuel } from '../../store/selectedFuelStore';
 import { useIsLargeText } from '../../theme/layout';
+import { LOGO_PATH, LOGO_SIZE } from '../../theme/logo';
+import { useTheme } from '../../theme/ThemeProvider';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { FuelSymbol } from '../prices/FuelSymbol';
 import { AppText } from '../ui/AppText';
@@ -19,6 +21,14 @@ import { StepLayout } from './StepLayout';
 
 /** The most used fuels come first. */
 const FUEL_ORDER: FuelCode[] = ['diesel', 'e10', 'sp95', 'sp98', 'e85', 'lpg'];
+
+function Logo(): ReactElement {
+  return (
+    <Svg width={40} height={40} viewBox={`0 0 ${LOGO_SIZE} ${LOGO_SIZE}`}>
+      <Path d={LOGO_PATH} fill={useTheme().colors.onAccent} />
+    </Svg>
+  );
+}
 
 function FuelOption({ fuel }: { fuel: FuelCode }): ReactElement {
   const runtime = useRuntime();
@@ -49,13 +59,17 @@ function FuelOption({ fuel }: { fuel: FuelCode }): ReactElement {
 
 export function FuelStep({ onContinue }: { onContinue: () => void }): ReactElement {
   const { t } = useTranslation();
+  // Large text would push the fuels off the screen, so the introduction then follows them.
+  const isLargeText = useIsLargeText();
+  const title = t('onboarding.fuel.title');
+  const message = t('onboarding.fuel.message');
+  const question = t('onboarding.fuel.question');
   return (
     <StepLayout
       stepIndex={0}
-      icon={Droplet}
-      isIconFilled
-      title={t('onboarding.fuel.title')}
-      message={t('onboarding.fuel.message')}
+      symbol={<Logo />}
+      title={isLargeText ? question : title}
+      message={isLargeText ? undefined : `${message} ${question}`}
       buttons={<Button label={t('onboarding.continue')} onPress={onContinue} />}
     >
       <View role="radiogroup" aria-label={t('common.fuel')} className="flex-row flex-wrap gap-2.5">
@@ -63,6 +77,7 @@ export function FuelStep({ onContinue }: { onContinue: () => void }): ReactEleme
           <FuelOption key={fuel} fuel={fuel} />
         ))}
       </View>
+      {isLargeText && <AppText color="textSecondary">{`${title} ${message}`}</AppText>}
     </StepLayout>
   );
 }

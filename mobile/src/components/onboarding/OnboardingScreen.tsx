@@ -1,17 +1,10 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Fuel from 'lucide-react-native/icons/fuel';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
-import Moon from 'lucide-react-native/icons/moon';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { refreshPosition } from '../../store/locationStore';
 import { updatePreferences } from '../../store/preferencesStore';
+import { requestPushPermission } from '../../store/pushPermissionStore';
 import { FuelStep } from './FuelStep';
 import { PermissionStep } from './PermissionStep';
 
@@ -28,8 +21,6 @@ export function OnboardingScreen(): ReactElement {
         key="location"
         permission="location"
         stepIndex={stepIndex}
-        icon={LocateFixed}
-        benefitIcons={{ first: MapPinned, second: ShieldCheck, third: EyeOff }}
         requestPermission={runtime.services.location.requestPermission}
         onContinue={() => {
           void refreshPosition(runtime);
@@ -43,9 +34,7 @@ export function OnboardingScreen(): ReactElement {
       key="notifications"
       permission="notifications"
       stepIndex={stepIndex}
-      icon={BellRing}
-      benefitIcons={{ first: TrendingDown, second: Fuel, third: Moon }}
-      requestPermission={runtime.services.push.requestPermission}
+      requestPermission={() => requestPushPermission(runtime)}
       onContinue={() => updatePreferences(runtime, { onboarded: true })}
     />
   );

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -7,25 +6,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, useIsLargeText } from '../../theme/layout';
 import { DeletionPendingBanner } from '../settings/DeletionPendingBanner';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
 
 const STEP_INDEXES = [0, 1, 2];
 
 interface StepLayoutProps {
   stepIndex: number;
-  icon: LucideIcon;
-  isIconFilled?: boolean;
+  /** Drawn on the accent colour. Left out when the text is large and needs the height. */
+  symbol: ReactNode;
   title: string;
-  message: string;
+  message?: string;
   children: ReactNode;
   buttons: ReactNode;
 }
 
 export function StepLayout({
   stepIndex,
-  icon,
-  isIconFilled,
+  symbol,
   title,
   message,
   children,
@@ -42,18 +39,28 @@ export function StepLayout({
   return (
     <Screen>
       <ScrollView contentContainerClassName="grow px-5 py-4">
-        <DeletionPendingBanner className="mb-4" />
+        {!isLargeText && <DeletionPendingBanner className="mb-4" />}
         <View className="max-h-8 grow" />
-        <View className="mb-6 size-16 items-center justify-center rounded-card bg-accent">
-          <Icon icon={icon} size={30} color="onAccent" isFilled={isIconFilled} />
-        </View>
+        {!isLargeText && (
+          <View
+            aria-hidden
+            className="mb-5 size-16 items-center justify-center rounded-card bg-accent"
+          >
+            {symbol}
+          </View>
+        )}
         <AppText role="heading" variant={isLargeText ? 'heading' : 'title'}>
           {title}
         </AppText>
-        <AppText color="textSecondary" className="mb-6 mt-2">
-          {message}
-        </AppText>
-        {children}
+        {message !== undefined && (
+          <AppText color="textSecondary" className="mt-2">
+            {message}
+          </AppText>
+        )}
+        <View className="mt-5 gap-4">
+          {children}
+          {isLargeText && <DeletionPendingBanner />}
+        </View>
       </ScrollView>
       <View
         className="gap-1 px-5"
