@@ -12,6 +12,8 @@
 #root input,
 #root textarea {
   outline: none;
+  /* A field's size is in points, which a phone scales and a browser does not. */
+  font-size: 1rem !important;
 }
 
 /* Unlike a phone, a browser scrolls a clipped box to a focused element while a sheet slides in. */

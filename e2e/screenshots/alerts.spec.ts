@@ -23,7 +23,7 @@ test.beforeEach(({ page }) => serveSceneSnapshot(page));
 
 test('rules and threshold @main', async ({ app, page, relay, t, capture }) => {
   const field = page.getByRole('textbox');
-  const saveButton = page.getByRole('button', { name: t('favorites.save') });
+  const saveButton = page.getByRole('button', { name: t('common.save') });
   await app.launch(relay, PATH, buildSceneOptions(FAVORITES));
   await expect(page.getByText(t('alerts.status.active'), { exact: true })).toBeVisible();
   await capture('alerts');

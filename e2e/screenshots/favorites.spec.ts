@@ -39,7 +39,7 @@ test('gestures', async ({ app, page, relay, locale, t, capture }) => {
   await startDrag(page, page.getByRole('button', { name: /Super U/ }), { deltaX: -140 });
   await capture('favorites-swiping');
   await page.mouse.up();
-  await expect(page.getByRole('button', { name: t('favorites.undo') })).toBeVisible();
+  await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
   await capture('favorites-undo');
 });
 

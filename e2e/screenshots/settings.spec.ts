@@ -26,7 +26,7 @@ test('vehicle sheet @main', async ({ app, page, nationalRelay, t, capture }) => 
   await page.getByRole('button', { name: t('settings.vehicle.consumptionPer100Km.label') }).click();
   await capture('settings-consumption');
   await page.getByRole('textbox').fill('65');
-  await page.getByRole('button', { name: t('settings.vehicle.save') }).click();
+  await page.getByRole('button', { name: t('common.save') }).click();
   await capture('settings-consumption-invalid');
 });
 

@@ -34,3 +34,12 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+// French elides the article before E10 and E85: `{{fuel, le}}` gives "le SP95" or "l’E85".
+const VOWEL_PATTERN = /^[AEIOU]/;
+i18n.services.formatter?.add('le', (name: string) =>
+  VOWEL_PATTERN.test(name) ? `l’${name}` : `le ${name}`,
+);
+i18n.services.formatter?.add('du', (name: string) =>
+  VOWEL_PATTERN.test(name) ? `de l’${name}` : `du ${name}`,
+);

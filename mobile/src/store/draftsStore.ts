@@ -1,18 +1,23 @@
 import { defineStore } from '../runtime/defineStore';
-import type { Runtime } from '../runtime/runtime';
-import { useStoreState } from '../runtime/RuntimeProvider';
+import { useRuntime, useStoreState } from '../runtime/RuntimeProvider';
 
-/** Text that was typed but not saved, by field, so that closing a sheet loses nothing. */
-const draftsStore = defineStore<Record<string, string | undefined>>({});
+/** What was entered but not saved, by form, so that closing a sheet loses nothing. */
+const draftsStore = defineStore<Record<string, unknown>>({});
 
-export function useDraft(draftKey: string): string | undefined {
-  return useStoreState(draftsStore, (drafts) => drafts[draftKey]);
+interface Draft<Value> {
+  value: Value;
+  setValue: (value: Value) => void;
+  /** Returns to `savedValue`. */
+  clear: () => void;
 }
 
-export function setDraft(runtime: Runtime, draftKey: string, text: string): void {
-  runtime.get(draftsStore).setState({ [draftKey]: text });
-}
-
-export function clearDraft(runtime: Runtime, draftKey: string): void {
-  runtime.get(draftsStore).setState({ [draftKey]: undefined });
+/** Like `useState`, but it outlives the component. `draftKey` starts with the form's name. */
+export function useDraft<Value>(draftKey: string, savedValue: Value): Draft<Value> {
+  const store = useRuntime().get(draftsStore);
+  const draftValue = useStoreState(draftsStore, (drafts) => drafts[draftKey] as Value | undefined);
+  return {
+    value: draftValue ?? savedValue,
+    setValue: (value) => store.setState({ [draftKey]: value }),
+    clear: () => store.setState({ [draftKey]: undefined }),
+  };
 }

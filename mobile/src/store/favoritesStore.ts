@@ -78,7 +78,7 @@ function updateFavorite(runtime: Runtime, stationId: string, changes: Partial<Fa
   );
 }
 
-function placeFavorite(runtime: Runtime, favorite: Favorite, index: number): void {
+function insertFavorite(runtime: Runtime, favorite: Favorite, index: number): void {
   const favorites = listOtherFavorites(runtime, favorite.stationId);
   favorites.splice(index, 0, favorite);
   setFavorites(runtime, favorites);
@@ -112,13 +112,13 @@ export function removeFavorite(runtime: Runtime, favorite: Favorite): () => void
   setFavorites(runtime, listOtherFavorites(runtime, favorite.stationId));
   return () => {
     const rules = exceedsWatchLimit(runtime, favorite) ? [] : favorite.rules;
-    placeFavorite(runtime, { ...favorite, rules }, index);
+    insertFavorite(runtime, { ...favorite, rules }, index);
   };
 }
 
 export function moveFavorite(runtime: Runtime, stationId: string, index: number): void {
   const favorite = findFavorite(runtime, stationId);
-  if (favorite) placeFavorite(runtime, favorite, index);
+  if (favorite) insertFavorite(runtime, favorite, index);
 }
 
 /** Blank text removes the label. */

@@ -57,6 +57,21 @@ describe('rules', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['diesel', 'Baisse du Gazole'],
+    ['e10', 'Baisse de l’E10'],
+  ])('the French summary of a rule on %s is "%s"', async (fuel, expectedSummary) => {
+    const favorites = [buildStoredFavorite(LECLERC, { rules: [{ fuel }] })];
+    await renderApp('/favorites', createPhone({ favorites, preferences: { language: 'fr' } }));
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+  });
+
+  test('French elides "le" before E10', async () => {
+    await launchAlerts({ preferences: { language: 'fr' } });
+    await pressByRole('checkbox', 'E10');
+    expect(screen.getByText(/quand l’E10 baisse/)).toBeOnTheScreen();
+  });
+
   test('a 101st watched station is refused with the reason', async () => {
     const favorites = Array.from({ length: 100 }, (_, index) =>
       buildStoredFavorite(buildStation({ id: String(index + 1) }), { rules: [{}] }),
@@ -170,6 +185,13 @@ describe('push', () => {
     await emitMessage(services, false);
     await emitMessage(services, true);
     expect(screen).toHavePathnameWithParams(`/station/${LECLERC.id}?fuel=e10`);
+  });
+
+  test('a tap closes the sheet that was open', async () => {
+    const services = await renderApp('/settings', createPhone());
+    await pressByRole('button', /Theme/);
+    await emitMessage(services, true);
+    expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
   });
 
   test('a tap that launches the app opens the station above the tabs', async () => {

@@ -40,6 +40,12 @@ describe('preferences', () => {
     expect(screen.getByRole('radio', { name: 'Automatic' })).toBeChecked();
   });
 
+  test('an open sheet hides the screen from screen readers', async () => {
+    await renderApp('/settings');
+    await pressByRole('button', /Theme/);
+    expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
+  });
+
   test.each([
     ['Alerts', 'alertsEnabled', false],
     ['SP95 and E10 together', 'combinesSp95AndE10', true],
@@ -67,7 +73,17 @@ describe('vehicle', () => {
     await renderApp('/settings');
     await saveConsumption('65');
     expect(screen.getByRole('alert')).toHaveTextContent(/between 1 and 40/);
+    await pressByRole('button', 'Close');
     expect(screen.getByRole('button', { name: /Consumption/ })).toHaveTextContent(/6\.5/);
+  });
+
+  test('unsaved text is still there when the sheet opens again', async () => {
+    await renderApp('/settings');
+    await pressByRole('button', /Consumption/);
+    fireEvent.changeText(screen.getByLabelText('Your vehicle’s average'), '7,2');
+    await pressByRole('button', 'Close');
+    await pressByRole('button', /Consumption/);
+    expect(screen.getByDisplayValue('7,2')).toBeOnTheScreen();
   });
 
   test.each([

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRuntime } from '../../runtime/RuntimeProvider';
-import { clearDraft, setDraft, useDraft } from '../../store/draftsStore';
+import { useDraft } from '../../store/draftsStore';
 import { isThresholdMet, parseThreshold } from '../../utils/alertRules';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -25,17 +24,16 @@ export function ThresholdForm({
 }: ThresholdFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice, formatAmount } = useFormatter();
-  const runtime = useRuntime();
   // A price is out of range while its first digits are typed, so errors wait for Save.
   const [showsErrors, setShowsErrors] = useState(false);
-  const text = useDraft(draftKey) ?? (threshold === null ? '' : formatPrice(threshold));
-  const input = parseThreshold(text);
+  const draft = useDraft(draftKey, threshold === null ? '' : formatPrice(threshold));
+  const input = parseThreshold(draft.value);
   const bounds = { min: formatAmount(MIN_PRICE), max: formatAmount(MAX_PRICE) };
   const hintKey = isThresholdMet(input.threshold, currentPrice) ? 'alreadyMet' : 'hint';
 
   function saveThreshold(nextThreshold: number | null): void {
     onSave(nextThreshold);
-    clearDraft(runtime, draftKey);
+    draft.clear();
   }
 
   function handleSubmit(): void {
@@ -52,12 +50,12 @@ export function ThresholdForm({
         suffix={t('common.priceUnit')}
         hint={t(`alerts.threshold.${hintKey}`)}
         error={showsErrors && input.error ? t(`alerts.threshold.${input.error}`, bounds) : null}
-        value={text}
+        value={draft.value}
         inputMode="decimal"
-        onChangeText={(nextText) => setDraft(runtime, draftKey, nextText)}
+        onChangeText={draft.setValue}
         onSubmitEditing={handleSubmit}
       />
-      <Button label={t('favorites.save')} onPress={handleSubmit} />
+      <Button label={t('common.save')} onPress={handleSubmit} />
       {threshold !== null && (
         <Button
           label={t('alerts.threshold.remove')}

@@ -1,4 +1,4 @@
-import { getStationTitle, toParisDate, type Station } from '@centilitre/domain';
+import { computeDistanceKm, getStationTitle, toParisDate, type Station } from '@centilitre/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { useNow } from '../../store/clockStore';
 import { replaceFavoriteStation, useFavoriteIds, type Favorite } from '../../store/favoritesStore';
-import { findReplacement } from '../../utils/favoriteStatus';
+import { findReplacementStation } from '../../utils/replacementStation';
 import { Banner } from '../ui/Banner';
 import { showToast } from '../ui/toast';
 
@@ -23,10 +23,10 @@ export function DelistedNotice({ favorite, stations }: DelistedNoticeProps): Rea
   const runtime = useRuntime();
   const favoriteIds = useFavoriteIds();
   const today = toParisDate(useNow());
-  const replacement = useMemo(
-    () => findReplacement(stations, favorite, favoriteIds, today),
-    [stations, favorite, favoriteIds, today],
-  );
+  const replacement = useMemo(() => {
+    const unstarredStations = stations.filter(({ id }) => !favoriteIds.has(id));
+    return findReplacementStation(unstarredStations, favorite.site, today);
+  }, [stations, favorite.site, favoriteIds, today]);
   const bannerProps = {
     icon: MapPinOff,
     title: t('favorites.delisted.title'),
@@ -36,17 +36,17 @@ export function DelistedNotice({ favorite, stations }: DelistedNoticeProps): Rea
     return <Banner {...bannerProps} tone="neutral" message={t('favorites.delisted.message')} />;
   }
 
-  const { station, distanceKm } = replacement;
-  const name = getStationTitle(station);
-  function handleReplace(): void {
-    replaceFavoriteStation(runtime, favorite.stationId, station);
+  const name = getStationTitle(replacement);
+  const distance = formatDistance(computeDistanceKm(favorite.site, replacement));
+  const handleReplace = (): void => {
+    replaceFavoriteStation(runtime, favorite.stationId, replacement);
     showToast({ message: t('favorites.delisted.replaced', { name }) });
-  }
+  };
   return (
     <Banner
       {...bannerProps}
       tone="accent"
-      message={t('favorites.delisted.replacement', { name, distance: formatDistance(distanceKm) })}
+      message={t('favorites.delisted.replacement', { name, distance })}
       action={{ label: t('favorites.delisted.replace', { name }), onPress: handleReplace }}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useRuntime } from '../../runtime/RuntimeProvider';
-import { clearDraft, setDraft, useDraft } from '../../store/draftsStore';
+import { useDraft } from '../../store/draftsStore';
 import { MAX_LABEL_LENGTH, setFavoriteLabel, type Favorite } from '../../store/favoritesStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -38,12 +38,11 @@ export function FavoriteEditForm({ favorite, onDone }: FavoriteEditFormProps): R
   const { t } = useTranslation();
   const runtime = useRuntime();
   const actions = useFavoriteActions(favorite);
-  const draftKey = `label/${favorite.stationId}`;
-  const text = useDraft(draftKey) ?? favorite.label ?? '';
+  const draft = useDraft(`label/${favorite.stationId}`, favorite.label ?? '');
 
   function handleSave(): void {
-    setFavoriteLabel(runtime, favorite.stationId, text);
-    clearDraft(runtime, draftKey);
+    setFavoriteLabel(runtime, favorite.stationId, draft.value);
+    draft.clear();
     onDone();
   }
 
@@ -53,14 +52,14 @@ export function FavoriteEditForm({ favorite, onDone }: FavoriteEditFormProps): R
         isInSheet
         label={t('favorites.label.field')}
         placeholder={t('favorites.label.placeholder')}
-        hint={t('favorites.label.hint', { length: text.length, max: MAX_LABEL_LENGTH })}
-        value={text}
+        hint={t('favorites.label.hint', { length: draft.value.length, max: MAX_LABEL_LENGTH })}
+        value={draft.value}
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
-        onChangeText={(nextText) => setDraft(runtime, draftKey, nextText)}
+        onChangeText={draft.setValue}
         onSubmitEditing={handleSave}
       />
-      <Button label={t('favorites.save')} onPress={handleSave} />
+      <Button label={t('common.save')} onPress={handleSave} />
       <View>
         {actions.map((action, index) => (
           <Fragment key={action.name}>

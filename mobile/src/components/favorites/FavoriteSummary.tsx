@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../store/clockStore';
@@ -15,6 +15,9 @@ import { AppText } from '../ui/AppText';
 import { describeStatus } from './describeStatus';
 import { FavoritePrice } from './FavoritePrice';
 import type { FavoriteAction } from './useFavoriteActions';
+
+/** On a narrower screen, the name needs the monogram's width. */
+const MIN_MONOGRAM_SCREEN_WIDTH = 360;
 
 interface FavoriteSummaryProps {
   favorite: Favorite;
@@ -36,6 +39,7 @@ export function FavoriteSummary({
   const now = useNow();
   const fuel = usePreference('fuel');
   const isLargeText = useIsLargeText();
+  const showsMonogram = useWindowDimensions().width >= MIN_MONOGRAM_SCREEN_WIDTH && !isLargeText;
   const { brand, title, subtitle } = getFavoriteTexts(favorite, useStation(favorite.stationId));
   const display = status ? describeStatus(status, t, formatter, now) : {};
   const { price, badge, note, detail } = display;
@@ -58,7 +62,7 @@ export function FavoriteSummary({
       className={`flex-1 gap-x-2 gap-y-1 py-3 pl-3 active:opacity-70 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
     >
       <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
-        {!isLargeText && <BrandMonogram brand={brand} />}
+        {showsMonogram && <BrandMonogram brand={brand} />}
         <View className="flex-1">
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="textSecondary">

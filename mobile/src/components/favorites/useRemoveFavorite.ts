@@ -14,7 +14,7 @@ export function useRemoveFavorite(): (favorite: Favorite) => void {
     const restoreFavorite = removeFavorite(runtime, favorite);
     showToast({
       message: t(isWatched(favorite) ? 'favorites.removedWithAlerts' : 'favorites.removed'),
-      action: { label: t('favorites.undo'), onPress: restoreFavorite },
+      action: { label: t('common.undo'), onPress: restoreFavorite },
     });
   };
 }

@@ -13,6 +13,7 @@ import { useNow } from '../../store/clockStore';
 import { removeReport, restoreReport, type StoredReport } from '../../store/reportsStore';
 import { useStation } from '../../store/snapshotStore';
 import { resendReport } from '../../sync/reportQueue';
+import { useIsLargeText } from '../../theme/layout';
 import { openStation } from '../../utils/navigation';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -37,7 +38,7 @@ function FailureActions({ stored }: { stored: StoredReport }): ReactElement {
     removeReport(runtime, stored.report.id);
     showToast({
       message: t('reports.list.removed'),
-      action: { label: t('reports.list.undo'), onPress: () => restoreReport(runtime, stored) },
+      action: { label: t('common.undo'), onPress: () => restoreReport(runtime, stored) },
     });
   }
 
@@ -66,6 +67,7 @@ export function ReportCard({ stored }: { stored: StoredReport }): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatFuel, formatPrice } = useFormatter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { report, status, failure } = stored;
   const { stationId, type, fuel, observedPrice, note } = report;
   const station = useStation(stationId);
@@ -90,9 +92,11 @@ export function ReportCard({ stored }: { stored: StoredReport }): ReactElement {
         onPress={() => openStation(stationId, fuel ?? undefined)}
         className="flex-row gap-3 active:opacity-70"
       >
-        <View className="size-10 items-center justify-center rounded-button bg-accent-container">
-          <Icon icon={REPORT_TYPE_ICONS[type]} color="accent" />
-        </View>
+        {!isLargeText && (
+          <View className="size-10 items-center justify-center rounded-button bg-accent-container">
+            <Icon icon={REPORT_TYPE_ICONS[type]} color="accent" />
+          </View>
+        )}
         <View className="flex-1">
           <AppText variant="bodyStrong">{details.filter(Boolean).join(' · ')}</AppText>
           <AppText variant="caption" color="textSecondary">

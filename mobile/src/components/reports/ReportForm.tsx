@@ -7,11 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRuntime } from '../../runtime/RuntimeProvider';
-import {
-  clearReportDraft,
-  updateReportDraft,
-  useReportDraftChanges,
-} from '../../store/reportDraftsStore';
+import { useDraft } from '../../store/draftsStore';
 import { enqueueReport, type ReportRefusal } from '../../store/reportsStore';
 import { deliverReport } from '../../sync/reportQueue';
 import {
@@ -36,16 +32,16 @@ interface ReportFormProps {
 export function ReportForm({ station, fuel, onSubmitted }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const draftChanges = useReportDraftChanges(station.id);
+  const edits = useDraft<Partial<ReportDraft>>(`report/${station.id}`, {});
   const [error, setError] = useState<ReportDraftError | null>(null);
   const [refusal, setRefusal] = useState<ReportRefusal | null>(null);
   // Stays on screen, unchanged, until the sheet has closed.
   const [submittedDraft, setSubmittedDraft] = useState<ReportDraft | null>(null);
-  const draft = submittedDraft ?? { ...createReportDraft(station, fuel), ...draftChanges };
+  const draft = submittedDraft ?? { ...createReportDraft(station, fuel), ...edits.value };
 
   function handleChange(changes: Partial<ReportDraft>): void {
     if (submittedDraft) return;
-    updateReportDraft(runtime, station.id, changes);
+    edits.setValue({ ...edits.value, ...changes });
     setError(null);
     setRefusal(null);
   }
@@ -62,7 +58,7 @@ export function ReportForm({ station, fuel, onSubmitted }: ReportFormProps): Rea
     setRefusal(nextRefusal);
     if (nextRefusal) return setSubmittedDraft(null);
 
-    clearReportDraft(runtime, station.id);
+    edits.clear();
     const status = await deliverReport(runtime, id);
     onSubmitted();
     const action = { label: t('reports.view'), onPress: () => router.navigate('/reports') };

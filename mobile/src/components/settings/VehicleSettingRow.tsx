@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../runtime/RuntimeProvider';
+import { useDraft } from '../../store/draftsStore';
 import { updatePreferences, usePreference } from '../../store/preferencesStore';
 import {
   parseVehicleSetting,
@@ -18,26 +19,27 @@ import { TextField } from '../ui/TextField';
 
 interface VehicleSettingFormProps {
   setting: VehicleSetting;
-  initialText: string;
+  savedText: string;
   onSaved: () => void;
 }
 
 function VehicleSettingForm({
   setting,
-  initialText,
+  savedText,
   onSaved,
 }: VehicleSettingFormProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const [text, setText] = useState(initialText);
+  const draft = useDraft(`vehicle/${setting}`, savedText);
   const [hasError, setHasError] = useState(false);
   const unit = t(`settings.vehicle.${setting}.unit`);
   const range = { ...VEHICLE_SETTING_RANGES[setting], unit };
 
   function handleSave(): void {
-    const value = parseVehicleSetting(setting, text);
+    const value = parseVehicleSetting(setting, draft.value);
     if (value === null) return setHasError(true);
     updatePreferences(runtime, { [setting]: value });
+    draft.clear();
     onSaved();
   }
 
@@ -49,16 +51,16 @@ function VehicleSettingForm({
         label={t(`settings.vehicle.${setting}.field`)}
         suffix={unit}
         keyboardType="decimal-pad"
-        value={text}
+        value={draft.value}
         onChangeText={(nextText) => {
-          setText(nextText);
+          draft.setValue(nextText);
           setHasError(false);
         }}
         onSubmitEditing={handleSave}
         hint={t('settings.vehicle.range', range)}
         error={hasError ? t('settings.vehicle.invalid', range) : null}
       />
-      <Button label={t('settings.vehicle.save')} onPress={handleSave} />
+      <Button label={t('common.save')} onPress={handleSave} />
     </View>
   );
 }
@@ -84,7 +86,7 @@ export function VehicleSettingRow({ setting, icon }: VehicleSettingRowProps): Re
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={closeSheet} title={label}>
-        <VehicleSettingForm setting={setting} initialText={valueText} onSaved={closeSheet} />
+        <VehicleSettingForm setting={setting} savedText={valueText} onSaved={closeSheet} />
       </Sheet>
     </>
   );

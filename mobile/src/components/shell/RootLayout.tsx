@@ -1,7 +1,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
@@ -14,6 +13,7 @@ import { RuntimeProvider } from '../../runtime/RuntimeProvider';
 import { usePreference } from '../../store/preferencesStore';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { FONT_FAMILIES } from '../../theme/tokens';
+import { SheetProvider } from '../ui/SheetProvider';
 import { ToastHost } from '../ui/toast';
 import { BackgroundTasks } from './BackgroundTasks';
 import { useStackOptions } from './useStackOptions';
@@ -46,12 +46,11 @@ function ThemedApp(): ReactElement {
   useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
   useEffect(() => hideSplashScreen(), []);
 
-  // Sheets render inside their provider, which must be under the theme's CSS variables.
   return (
     <ThemeProvider preference={usePreference('theme')}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
       <BackgroundTasks />
     </ThemeProvider>

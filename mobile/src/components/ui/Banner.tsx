@@ -44,7 +44,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={action.onPress}
-            className="-mb-2.5 min-h-11 justify-center self-start active:opacity-70"
+            className="-mb-2.5 min-h-11 justify-center self-start py-2.5 active:opacity-70"
           >
             <AppText variant="label" color={foreground} className="underline">
               {action.label}

@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { RADII } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 
 const HANDLE_HEIGHT = 24;
 const FIELD_LABEL_HEIGHT = 40;
@@ -30,7 +32,7 @@ function DimmedBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called for the close button, a drag, the backdrop and Android's back button. */
+  /** Called for the close button, a drag, the backdrop, Android's back button and navigation. */
   onClose: () => void;
   title: string;
   subtitle?: string;
@@ -61,6 +63,13 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   );
 
   useAndroidBack(isOpen, onClose);
+  useSheetRegistration(isOpen);
+
+  // A tapped push or a link can open another screen beneath the sheet.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (isOpen && !isScreenFocused) onClose();
+  }, [isOpen, isScreenFocused, onClose]);
 
   useEffect(() => {
     if (isOpen && phaseRef.current === 'hidden') {

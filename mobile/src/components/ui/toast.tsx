@@ -6,6 +6,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useTabContentInset } from '../../theme/layout';
+import { useTheme } from '../../theme/ThemeProvider';
 import { FLOATING_SHADOW } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -31,10 +32,12 @@ export function showToast(content: ToastContent): void {
 }
 
 function ToastCard({ message, tone = 'success', action }: ToastContent): ReactElement {
+  // In the dark theme a shadow does not separate the toast from the cards beneath it.
+  const backgroundClass = useTheme().scheme === 'dark' ? 'bg-surface-muted' : 'bg-surface';
   return (
     <View className="w-full px-4">
       <View
-        className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-card border border-border bg-surface px-4 py-1"
+        className={`min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-card border border-border px-4 py-1 ${backgroundClass}`}
         style={FLOATING_SHADOW}
       >
         <Icon icon={TONE_ICONS[tone]} color={tone} />

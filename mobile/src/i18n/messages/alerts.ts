@@ -13,8 +13,8 @@ export const alertsMessages = defineMessages({
     limitReached:
       'Vous surveillez déjà {{count}} stations, le maximum. Coupez les alertes de l’une d’elles pour en ajouter.',
     enabled: {
-      dropAndRestock: 'Alertes activées\u00a0: baisse et retour en stock du {{fuel}}',
-      restock: 'Alerte activée\u00a0: retour en stock du {{fuel}}',
+      dropAndRestock: 'Alertes activées\u00a0: baisse et retour en stock {{fuel, du}}',
+      restock: 'Alerte activée\u00a0: retour en stock {{fuel, du}}',
     },
     restockButton: { off: 'M’alerter du retour', on: 'Alerte activée', paused: 'Alerte en pause' },
     empty: {
@@ -27,23 +27,23 @@ export const alertsMessages = defineMessages({
       message: 'Elle ne figure pas dans la liste officielle.',
       action: 'Voir mes favoris',
     },
-    delistedMessage: 'Aucune alerte ne sera envoyée tant qu’elle ne les publie pas de nouveau.',
-    closedMessage: 'Aucune alerte n’est envoyée tant qu’elle est fermée.',
+    delistedMessage: 'Vos alertes reprendront si elle les publie de nouveau.',
+    closedMessage: 'Aucune alerte n’est envoyée pendant la fermeture.',
     summary: {
       none: 'Aucune alerte',
       paused: 'Alertes en pause',
-      drop: 'Baisse du {{fuels}}',
-      restock: 'Retour en stock du {{fuels}}',
-      dropAndRestock: 'Baisse et retour du {{fuels}}',
+      drop: 'Baisse {{fuels, du}}',
+      restock: 'Retour en stock {{fuels, du}}',
+      dropAndRestock: 'Baisse et retour {{fuels, du}}',
       withThreshold: '{{summary}}, dès {{price}}',
       severalFuels: 'Alertes\u00a0: {{fuels}}',
     },
     explanation: {
-      none: 'Aucune alerte ne sera envoyée pour le {{fuel}}.',
-      drop: 'Vous recevrez une alerte quand le {{fuel}} baisse d’au moins {{amount}}.',
+      none: 'Aucune alerte ne sera envoyée pour {{fuel, le}}.',
+      drop: 'Vous recevrez une alerte quand {{fuel, le}} baisse d’au moins {{amount}}.',
       dropToThreshold:
-        'Vous recevrez une alerte quand le {{fuel}} baisse d’au moins {{amount}} et coûte {{price}} ou moins.',
-      restock: 'Vous recevrez une alerte quand le {{fuel}} revient après une rupture.',
+        'Vous recevrez une alerte quand {{fuel, le}} baisse d’au moins {{amount}} et coûte {{price}} ou moins.',
+      restock: 'Vous recevrez une alerte quand {{fuel, le}} revient après une rupture.',
       alsoRestock: 'De même quand il revient après une rupture.',
       frequency:
         'Au plus une alerte de baisse par carburant toutes les {{hours}}\u00a0heures. De 22\u00a0h à 7\u00a0h, les alertes arrivent sans son.',
@@ -51,7 +51,7 @@ export const alertsMessages = defineMessages({
     threshold: {
       label: 'Seuil de prix',
       none: 'Aucun',
-      title: 'Seuil pour le {{fuel}}',
+      title: 'Seuil pour {{fuel, le}}',
       currentPrice: 'Prix actuel\u00a0: {{price}}',
       field: 'M’alerter à ce prix ou en dessous',
       hint: 'Sans seuil, chaque baisse déclenche une alerte.',
@@ -108,7 +108,7 @@ export const alertsMessages = defineMessages({
       message: 'It is not on the official list.',
       action: 'See my favorites',
     },
-    delistedMessage: 'No alert will be sent until it publishes them again.',
+    delistedMessage: 'Your alerts will resume if it publishes them again.',
     closedMessage: 'No alert is sent while it is closed.',
     summary: {
       none: 'No alerts',

@@ -65,7 +65,6 @@ export const reportsMessages = defineMessages({
       resend: 'Renvoyer',
       remove: 'Supprimer',
       removed: 'Signalement supprimé',
-      undo: 'Annuler',
     },
   },
   en: {
@@ -131,7 +130,6 @@ export const reportsMessages = defineMessages({
       resend: 'Resend',
       remove: 'Remove',
       removed: 'Report removed',
-      undo: 'Undo',
     },
   },
 });
