@@ -42,6 +42,16 @@ describe('header', () => {
     expectText('2.4 km away');
   });
 
+  test('a store format replaces the brand, and is not repeated', async () => {
+    await openStation({ brand: 'Carrefour', name: 'Carrefour Market' });
+    expect(screen.getByText(/^Carrefour/)).toHaveTextContent('Carrefour Market');
+  });
+
+  test('shows a name that adds to the brand', async () => {
+    await openStation({ brand: 'Avia', name: 'Garage Roy' });
+    expectText('Garage Roy');
+  });
+
   test('names a chosen centre as the origin of the distance', async () => {
     const services = createFakeServices();
     writeStoredState(services, 'center', { chosenCenter: { ...offsetNorth(8), label: 'Betton' } });

@@ -1,6 +1,7 @@
 import {
   computeDistanceKm,
   getOpeningState,
+  getStationSubtitle,
   getStationTitle,
   toParisTime,
   type Station,
@@ -62,18 +63,18 @@ function DistanceText({ station }: { station: Station }): ReactElement | null {
 export function StationHeader({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const title = getStationTitle(station);
+  const subtitle = getStationSubtitle(station);
   return (
     <View className="gap-2.5">
       <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
         <BrandMonogram brand={station.brand} size={48} />
         <View className={isLargeText ? '' : 'flex-1'}>
           <AppText role="heading" variant="heading">
-            {title}
+            {getStationTitle(station)}
           </AppText>
-          {station.name !== null && station.name !== title && (
+          {subtitle !== null && (
             <AppText variant="captionStrong" color="textSecondary">
-              {station.name}
+              {subtitle}
             </AppText>
           )}
           <AppText selectable variant="caption" color="textSecondary">
