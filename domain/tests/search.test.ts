@@ -107,6 +107,17 @@ test('equally good stations are ordered by distance', () => {
   ]);
 });
 
+test('a station of the named town outranks a nearer one whose town contains that name', () => {
+  const stations = [
+    buildStation({ id: '1', brand: 'Esso', city: 'Chazelles-sur-Lyon' }),
+    buildStation({ id: '2', brand: 'Esso', city: 'Lyon', lat: 45.76, lon: 4.84 }),
+  ];
+  expect(searchLocations(buildSearchIndex(stations), 'esso lyon', RENNES)).toMatchObject([
+    { stationId: '2' },
+    { stationId: '1' },
+  ]);
+});
+
 test('delisted and permanently closed stations are not found', () => {
   expect([...listStationIds('avia'), ...listStationIds('shell')]).toEqual([]);
 });

@@ -23,6 +23,8 @@ export interface SearchQuery {
   terms: SearchTerm[];
   /** All words in order, each after a space. */
   phrase: string;
+  /** `phrase` and a final space, like an indexed text. */
+  paddedPhrase: string;
 }
 
 function toTerm(word: string): SearchTerm {
@@ -42,12 +44,14 @@ export function parseQuery(text: string): SearchQuery {
     .replace(/\b([a-z]{4,})(\d+)\b/, '$1 $2'); // "paris15"
   const words = foldedText.split(/\s/).filter((word) => word !== '');
   const requiredWords = words.filter((word) => !OPTIONAL_WORDS.has(word));
+  const phrase = words.map((word) => ` ${expandAbbreviation(word)}`).join('');
   return {
     // The longest term comes first because it rejects the most entries.
     terms: [...new Set(requiredWords.length > 0 ? requiredWords : words)]
       .sort((first, second) => second.length - first.length)
       .map(toTerm),
-    phrase: words.map((word) => ` ${expandAbbreviation(word)}`).join(''),
+    phrase,
+    paddedPhrase: `${phrase} `,
   };
 }
 

@@ -15,6 +15,9 @@ const MIN_STATION_QUERY_LENGTH = 2;
 /** Multiply a town's population, so that only a far larger town outranks a better match. */
 const TOWN_MATCH_WEIGHTS = { wholeName: 50, nameStart: 1, otherWords: 0.05 };
 
+/** Above any proximity, so that "total lyon" lists Lyon before a nearer Chazelles-sur-Lyon. */
+const WHOLE_CITY_RELEVANCE = 1;
+
 const LEADING_ARTICLE_PATTERN = /^ (l|la|le|les)(?= )/;
 const POSTCODE_PATTERN = /\b\d{5}\b/;
 const ARRONDISSEMENT_QUERY_PATTERN = /[a-z] \d|\d [a-z]|\d{5}/;
@@ -51,11 +54,10 @@ export function buildSearchIndex(stations: readonly Station[]): SearchIndex {
 
 function getTownMatchWeight(
   { name, spellings }: TownEntry,
-  { phrase, terms }: SearchQuery,
+  { phrase, paddedPhrase, terms }: SearchQuery,
 ): number {
   const bareName = name.startsWith(' l') ? name.replace(LEADING_ARTICLE_PATTERN, '') : name;
   // The rest of the phrase, if any, has matched the town's department or postcode.
-  const paddedPhrase = `${phrase} `;
   if (paddedPhrase.startsWith(name) || paddedPhrase.startsWith(bareName)) {
     return TOWN_MATCH_WEIGHTS.wholeName;
   }
@@ -79,8 +81,8 @@ function searchTowns(index: SearchIndex, query: SearchQuery): TownResult[] {
 }
 
 /** A term counts most in the brand, name or town, and as a whole word. */
-function computeRelevance({ text, addressOffset }: StationEntry, query: SearchQuery): number {
-  let relevance = 0;
+function computeRelevance({ text, city, addressOffset }: StationEntry, query: SearchQuery): number {
+  let relevance = query.paddedPhrase.includes(city) ? WHOLE_CITY_RELEVANCE : 0;
   for (const term of query.terms) {
     const wordOffset = text.indexOf(term.word);
     const offset = wordOffset === -1 ? text.indexOf(term.prefix) : wordOffset;

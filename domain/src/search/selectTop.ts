@@ -5,14 +5,14 @@ export function selectTop<Item>(
   computeScore: (item: Item) => number,
 ): Item[] {
   const top: { item: Item; score: number }[] = [];
-  let scoreToBeat = 0;
+  let thresholdScore = 0;
   for (const item of items) {
     const score = computeScore(item);
-    if (score <= scoreToBeat) continue;
+    if (score <= thresholdScore) continue;
     const index = top.findIndex((entry) => entry.score < score);
     top.splice(index === -1 ? top.length : index, 0, { item, score });
     if (top.length > limit) top.pop();
-    scoreToBeat = top[limit - 1]?.score ?? 0;
+    thresholdScore = top[limit - 1]?.score ?? 0;
   }
   return top.map((entry) => entry.item);
 }
