@@ -5,7 +5,7 @@ import { FIXTURE_NOW } from '../../dev/fixtures/stations';
 import { buildFeedStation } from '../support/feedStations';
 import { test } from '../support/screenshotFixtures';
 
-const ANCIENT_PRICE = { price: 1.659, updatedAt: FIXTURE_NOW - 9 * DAY_MS };
+const STALE_PRICE = { price: 1.659, updatedAt: FIXTURE_NOW - 9 * DAY_MS };
 const OUT_OF_STOCK = {
   prices: { sp98: 1.899 },
   shortages: [{ fuel: 'diesel', type: 'temporaire', since: FIXTURE_NOW - DAY_MS }],
@@ -13,7 +13,7 @@ const OUT_OF_STOCK = {
 const MORNING_ONLY = { hasAutomatedPump: false, days: Array(7).fill({ ranges: ['07.00-12.00'] }) };
 
 const INELIGIBLE_STATIONS = [
-  { id: '35000003', address: 'Route de Lorient', distanceKm: 3, prices: { diesel: ANCIENT_PRICE } },
+  { id: '35000003', address: 'Route de Lorient', distanceKm: 3, prices: { diesel: STALE_PRICE } },
   { id: '35000004', address: 'Boulevard de Metz', distanceKm: 4, ...OUT_OF_STOCK },
   { id: '35000005', address: 'Rue de Fougères', distanceKm: 5, services: [], hours: MORNING_ONLY },
 ];

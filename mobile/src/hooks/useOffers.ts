@@ -6,6 +6,7 @@ import {
   type FuelCode,
   type Offer,
   type Snapshot,
+  type Station,
   type StationFilters,
 } from '@centilitre/domain';
 import memoizeOne from 'memoize-one';
@@ -22,11 +23,15 @@ interface OfferSelectors {
   filter: (offers: Offer[], filters: StationFilters) => Offer[];
 }
 
+function listComparedFuels(fuel: FuelCode, isCombined: boolean): readonly FuelCode[] {
+  return isCombined ? COMBINABLE_FUELS : [fuel];
+}
+
 /** Shared by the Map and Compare, which are both mounted and would each scan every station. */
 function createOfferSelectors(): OfferSelectors {
   return {
     list: memoizeOne<OfferSelectors['list']>((snapshot, fuel, isCombined, now) =>
-      listOffers(snapshot?.stations ?? [], isCombined ? COMBINABLE_FUELS : [fuel], now),
+      listOffers(snapshot?.stations ?? [], listComparedFuels(fuel, isCombined), now),
     ),
     filter: memoizeOne<OfferSelectors['filter']>((offers, filters) =>
       countActiveFilters(filters) === 0
@@ -40,6 +45,12 @@ function createOfferSelectors(): OfferSelectors {
 export function useAreFuelsCombined(): boolean {
   const fuel = useSelectedFuel();
   return usePreference('combinesSp95AndE10') && COMBINABLE_FUELS.includes(fuel);
+}
+
+/** One station's offer of the selected fuel, whatever the filters. */
+export function useStationOffer(station: Station | undefined): Offer | undefined {
+  const fuels = listComparedFuels(useSelectedFuel(), useAreFuelsCombined());
+  return listOffers(station ? [station] : [], fuels, useNow())[0];
 }
 
 /** The offers of the selected fuel in all of France, whatever the filters. */

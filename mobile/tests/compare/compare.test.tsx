@@ -211,6 +211,13 @@ describe('without a ranking', () => {
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
 
+  test('a failed first download hides the radius', async () => {
+    const services = createCompareServices(THREE_STATIONS);
+    services.connectivity.setConnected(false);
+    await renderApp('/compare', services);
+    expect(screen.queryByRole('radio', { name: '20 km' })).toBeNull();
+  });
+
   test('a failed first download can be retried', async () => {
     const services = createCompareServices(THREE_STATIONS);
     services.relay.error = new Error('Service Unavailable');

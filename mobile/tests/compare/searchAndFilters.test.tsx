@@ -1,8 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, KeyboardAvoidingView, View } from 'react-native';
 
 import { writeStoredState } from '../support/fakeServices';
 import { advanceTime, pressByRole, relaunchApp, renderApp } from '../support/renderApp';
-import { createCompareServices, launchCompare, listBrands } from './compareSupport';
+import {
+  createCompareServices,
+  launchCompare,
+  listBrands,
+  OUT_OF_STOCK,
+  STALE,
+} from './compareSupport';
 
 const SHEET_ANIMATION_MS = 1000;
 
@@ -64,6 +71,35 @@ describe('search', () => {
     await searchFor('eni touques');
     await pressByRole('button', /^Eni/);
     expect(screen).toHavePathname('/station/35000004');
+  });
+
+  test.each([
+    ['a current price', 1.7, /1\.700Diesel$/],
+    ['a stale price', STALE, /1\.500Dieselmay be outdated$/],
+    ['a shortage', OUT_OF_STOCK, /Out of stockDiesel$/],
+  ])('a station shows %s of the selected fuel', async (_state, diesel, expectedText) => {
+    await launchCompare([['Avia', 1, diesel]]);
+    await searchFor('avia');
+    expect(screen.getByRole('button', { name: /^Avia/ })).toHaveTextContent(expectedText);
+  });
+
+  test('a station that does not sell the selected fuel is found without a price', async () => {
+    await launchCompare(STATIONS, { fuel: 'lpg' });
+    await searchFor('avia');
+    expect(screen.getByRole('button', { name: /^Avia/ })).toHaveTextContent(/Rue de Nantes$/);
+  });
+
+  test('the results end above the keyboard', async () => {
+    await renderApp('/search', createCompareServices(STATIONS));
+    const container = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType(View);
+    const layoutEvent = { nativeEvent: { layout: { y: 100, height: 700 } }, persist: jest.fn() };
+    await act(() => container.props.onLayout(layoutEvent));
+    const keyboardEvent = { endCoordinates: { screenY: 500, height: 300 } };
+    // iOS emits both events, and Android only the second.
+    act(() => DeviceEventEmitter.emit('keyboardWillShow', keyboardEvent));
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+    await advanceTime();
+    expect(container.props.style).toContainEqual({ paddingBottom: 300 });
   });
 
   test('namesakes show their department', async () => {

@@ -56,7 +56,7 @@ interface SeriesChartProps {
 export function SeriesChart({ subject, series, summary, shape }: SeriesChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatDatePattern, formatPrice } = useFormatter();
-  const { gesture, fingerX } = useScrubGesture();
+  const { gesture, touchX } = useScrubGesture();
   const [width, setWidth] = useState(0);
   const scale = useMemo(
     () =>
@@ -96,8 +96,8 @@ export function SeriesChart({ subject, series, summary, shape }: SeriesChartProp
             {width > 0 && (
               <SeriesPlot series={series} lastPoint={summary.last} shape={shape} scale={scale} />
             )}
-            {fingerX !== null && (
-              <ChartCursor series={series} dayIndex={scale.toDayIndex(fingerX)} scale={scale} />
+            {touchX !== null && (
+              <ChartCursor series={series} dayIndex={scale.toDayIndex(touchX)} scale={scale} />
             )}
           </View>
         </GestureDetector>

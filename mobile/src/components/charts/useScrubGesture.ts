@@ -9,13 +9,13 @@ const LONG_PRESS_MS = 200;
 
 interface Scrub {
   gesture: ComposedGesture;
-  /** Relative to the view that detects `gesture`; null while no finger is on it. */
-  fingerX: number | null;
+  /** Relative to the view that detects `gesture`; null while nothing touches it. */
+  touchX: number | null;
 }
 
 /** Starts on a sideways drag or a long press, and leaves a vertical drag to the scroll view. */
 export function useScrubGesture(): Scrub {
-  const [fingerX, setFingerX] = useState<number | null>(null);
+  const [touchX, setTouchX] = useState<number | null>(null);
 
   const gesture = useMemo(() => {
     const createPan = (): PanGesture =>
@@ -23,10 +23,10 @@ export function useScrubGesture(): Scrub {
         .runOnJS(true)
         .onStart(({ x }) => {
           playSelectionHaptic();
-          setFingerX(x);
+          setTouchX(x);
         })
-        .onUpdate(({ x }) => setFingerX(x))
-        .onEnd(() => setFingerX(null));
+        .onUpdate(({ x }) => setTouchX(x))
+        .onEnd(() => setTouchX(null));
 
     return Gesture.Race(
       createPan()
@@ -36,5 +36,5 @@ export function useScrubGesture(): Scrub {
     );
   }, []);
 
-  return { gesture, fingerX };
+  return { gesture, touchX };
 }

@@ -19,7 +19,7 @@ export function CombineHint({ gainCount }: { gainCount: number }): ReactElement 
     showToast({
       message: t('compare.combine.enabled'),
       action: {
-        label: t('compare.combine.undo'),
+        label: t('common.undo'),
         onPress: () => updatePreferences(runtime, { combinesSp95AndE10: false }),
       },
     });

@@ -8,6 +8,7 @@ import { useLocationHint } from '../../hooks/useLocationHint';
 import { useRuntime } from '../../runtime/RuntimeProvider';
 import { useCenter } from '../../store/centerStore';
 import { updatePreferences, usePreference } from '../../store/preferencesStore';
+import { useSnapshot, useSyncFailure } from '../../store/snapshotStore';
 import { ActiveFilters } from '../filters/ActiveFilters';
 import { FilterSheetButton } from '../filters/FilterSheetButton';
 import { FuelChipBar } from '../prices/FuelChipBar';
@@ -53,8 +54,10 @@ function RadiusAndSortControls(): ReactElement {
 export const CompareControls = memo(function CompareControls(): ReactElement {
   const { t } = useTranslation();
   const locationHint = useLocationHint();
-  // On a small phone, these controls would push the ways to choose a centre out of sight.
+  const syncFailure = useSyncFailure();
+  // On a small phone, the radius and sort would push the remedy for either problem out of sight.
   const lacksCenter = useCenter() === null && locationHint !== null;
+  const lacksPrices = useSnapshot() === null && syncFailure !== null;
   return (
     <>
       <View className="px-4">
@@ -72,7 +75,7 @@ export const CompareControls = memo(function CompareControls(): ReactElement {
         <CenterSelector />
       </View>
       <FuelChipBar />
-      {!lacksCenter && <RadiusAndSortControls />}
+      {!lacksCenter && !lacksPrices && <RadiusAndSortControls />}
       <ActiveFilters />
     </>
   );

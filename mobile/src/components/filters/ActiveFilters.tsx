@@ -54,7 +54,7 @@ export function ActiveFilters({
 
   if (activeFilters.length === 0) return null;
   return (
-    <ChipScroller label={t('filters.title')} role="toolbar">
+    <ChipScroller label={t('filters.title')} role="toolbar" isFloating={isFloating}>
       {activeFilters.length > 1 && (
         <Chip
           role="button"

@@ -7,6 +7,8 @@ interface ChipScrollerProps {
   label: string;
   /** Opens on the last chips when the line is wider than the screen. */
   startsAtEnd?: boolean;
+  /** Leaves room for the chips' shadows, which the scroll view would clip. */
+  isFloating: boolean;
   children: ReactNode;
 }
 
@@ -15,6 +17,7 @@ export function ChipScroller({
   role,
   label,
   startsAtEnd = false,
+  isFloating,
   children,
 }: ChipScrollerProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
@@ -26,9 +29,8 @@ export function ChipScroller({
       role={role}
       aria-label={label}
       showsHorizontalScrollIndicator={false}
-      // The negative margin cancels the padding that keeps the chips' shadows from being clipped.
-      className="-my-2 shrink-0 grow-0"
-      contentContainerClassName="grow gap-1.5 px-4 py-2"
+      className={`shrink-0 grow-0 ${isFloating ? '-my-2' : ''}`}
+      contentContainerClassName={`grow gap-1.5 px-4 ${isFloating ? 'py-2' : ''}`}
     >
       {children}
     </ScrollView>

@@ -23,6 +23,7 @@ export function FuelChipBar({ isFloating = false }: { isFloating?: boolean }): R
     <ChipScroller
       role="radiogroup"
       label={t('common.fuel')}
+      isFloating={isFloating}
       startsAtEnd={FUEL_CODES.indexOf(selectedFuel) >= FUEL_CODES.length / 2}
     >
       {FUEL_CODES.filter((fuel) => !isCombined(fuel) || fuel === combinedChipFuel).map((fuel) => (

@@ -2,9 +2,10 @@ import { getStationTitle, toEuros, type Offer } from '@centilitre/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAreFuelsCombined } from '../../hooks/useOffers';
 import { useNow } from '../../store/clockStore';
 import { useIsLargeText } from '../../theme/layout';
@@ -12,23 +13,15 @@ import type { ColorRole } from '../../theme/tokens';
 import type { Formatter } from '../../utils/formatter';
 import { openStation } from '../../utils/navigation';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { BrandMonogram } from './BrandMonogram';
-import { PriceText } from './PriceText';
+import { OfferPrice } from './OfferPrice';
 
 export const TIER_COLORS = {
   low: 'success',
   middle: 'warning',
   high: 'danger',
 } satisfies Record<string, ColorRole>;
-
-const MIN_REGULAR_SCREEN_WIDTH = 360;
-
-/** A narrow screen gets a smaller monogram and featured price, to leave room for the name. */
-function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
-}
 
 interface OfferSummaryProps {
   offer: Offer;
@@ -40,32 +33,6 @@ interface OfferSummaryProps {
   /** The large price, for the one station that a card presents. */
   isFeatured?: boolean;
   isFavorite?: boolean;
-}
-
-interface OfferPriceProps {
-  offer: Offer;
-  color?: ColorRole;
-  isFeatured: boolean;
-}
-
-/** The price, or the badge that says why there is none. */
-function OfferPrice({ offer, color, isFeatured }: OfferPriceProps): ReactElement {
-  const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
-  const { status, priceMilli } = offer;
-
-  if (status === 'closed') return <Badge label={t('common.status.closed')} className="mb-0.5" />;
-  if (priceMilli === null)
-    return <Badge label={t('common.status.outOfStock')} tone="warning" className="mb-0.5" />;
-  const featuredVariant = isNarrow ? 'heading' : 'title';
-  return (
-    <PriceText
-      euros={toEuros(priceMilli)}
-      variant={isFeatured ? featuredVariant : 'price'}
-      color={status === 'eligible' ? color : 'textSecondary'}
-      hasUnit={isFeatured}
-    />
-  );
 }
 
 function describePriceTime(
@@ -97,7 +64,9 @@ export function OfferSummary({
   const formatter = useFormatter();
   const now = useNow();
   const isLargeText = useIsLargeText();
+  // A narrow screen gets a smaller monogram and featured price, to leave room for the name.
   const isNarrow = useIsNarrowScreen();
+  const featuredVariant = isNarrow ? 'heading' : 'title';
   const { station, status, fuelPrice, priceMilli } = offer;
 
   const title = getStationTitle(station);
@@ -106,10 +75,10 @@ export function OfferSummary({
   const opening = formatter.formatOpening(station, now);
   const fuelName = useAreFuelsCombined() && fuelPrice ? formatter.formatFuel(fuelPrice.fuel) : null;
   const statusLabel = status === 'eligible' ? null : t(`common.status.${status}`);
-  const isPriceDoubtful = status === 'stale' || status === 'outlier';
+  const isPriceUnreliable = status === 'stale' || status === 'outlier';
   const time = describePriceTime(offer, formatter, now);
   const rankingNote = (status === 'eligible' && priceNote) || time;
-  const caption = joinParts([fuelName, !isPriceDoubtful && rankingNote]);
+  const caption = joinParts([fuelName, !isPriceUnreliable && rankingNote]);
   // The start of a shortage wraps under its badge, and leaves the width to the station.
   const captionClass = status === 'outOfStock' ? 'max-w-24 text-right' : 'text-right';
 
@@ -130,7 +99,7 @@ export function OfferSummary({
       <AppText variant="caption" color="textSecondary">
         {joinParts([isFeatured ? street : distance, opening])}
       </AppText>
-      {isPriceDoubtful && (
+      {isPriceUnreliable && (
         <AppText variant="caption" color="warning">
           {joinParts([time, statusLabel])}
         </AppText>
@@ -176,7 +145,12 @@ export function OfferSummary({
             isLargeText ? 'flex-row flex-wrap items-baseline gap-x-2' : 'max-w-[42%] items-end'
           }
         >
-          <OfferPrice offer={offer} color={priceColor} isFeatured={isFeatured} />
+          <OfferPrice
+            offer={offer}
+            color={priceColor}
+            variant={isFeatured ? featuredVariant : 'price'}
+            hasUnit={isFeatured}
+          />
           {caption !== '' && (
             <AppText
               variant="caption"

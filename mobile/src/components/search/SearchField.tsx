@@ -1,7 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@centilitre/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -19,6 +19,13 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onChange('');
+    inputRef.current?.focus();
+  }
+
   return (
     <View className="mx-4 my-2 flex-row items-center rounded-full bg-surface px-1">
       <IconButton
@@ -28,6 +35,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         onPress={navigateBack}
       />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={t('search.title')}
         value={query}
@@ -50,7 +58,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
           label={t('search.clearQuery')}
           variant="plain"
           color="textSecondary"
-          onPress={() => onChange('')}
+          onPress={clearQuery}
         />
       )}
     </View>

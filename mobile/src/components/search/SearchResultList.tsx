@@ -1,47 +1,16 @@
-import {
-  computeDistanceKm,
-  DEPARTMENT_NAMES,
-  getStationTitle,
-  type SearchResult,
-  type StationResult,
-} from '@centilitre/domain';
+import { DEPARTMENT_NAMES, type SearchResult } from '@centilitre/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Fragment, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime } from '../../runtime/RuntimeProvider';
-import { chooseCenter, useCenter } from '../../store/centerStore';
+import { chooseCenter } from '../../store/centerStore';
 import { addRecentSearch, getSearchResultKey } from '../../store/recentSearchesStore';
-import { useStation } from '../../store/snapshotStore';
 import { navigateBack, openStation } from '../../utils/navigation';
-import { formatAddressUnderTitle } from '../../utils/stationAddress';
-import { BrandMonogram } from '../prices/BrandMonogram';
 import { Card, Divider } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-
-interface StationResultRowProps {
-  result: StationResult;
-  onPress: () => void;
-}
-
-function StationResultRow({ result, onPress }: StationResultRowProps): ReactElement {
-  const { formatDistance } = useFormatter();
-  const center = useCenter();
-  // A recent search can outlive its station.
-  const station = useStation(result.stationId);
-  const distance = center && formatDistance(computeDistanceKm(center, result));
-  const details = [distance, station && formatAddressUnderTitle(station)];
-  return (
-    <ListRow
-      label={station ? getStationTitle(station) : result.label}
-      description={details.filter(Boolean).join(' · ')}
-      leading={<BrandMonogram brand={station?.brand ?? null} />}
-      onPress={onPress}
-    />
-  );
-}
+import { StationResultRow } from './StationResultRow';
 
 function TownIcon(): ReactElement {
   return (

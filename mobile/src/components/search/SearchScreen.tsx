@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSearchIndex } from '../../hooks/useSearchIndex';
@@ -37,24 +37,34 @@ export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   // The field shows each key at once; the results follow.
   const deferredQuery = useDeferredValue(query.trim());
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    // The best results are at the top.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Screen>
-      <SearchField query={query} onChange={setQuery} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={{
-          paddingHorizontal: SCREEN_MARGIN,
-          paddingBottom: insets.bottom + SCREEN_MARGIN,
-        }}
-      >
-        {!hasSnapshot && (
-          <Banner icon={Info} tone="neutral" title={t('search.townsOnly')} className="mt-2" />
-        )}
-        <SearchContent query={deferredQuery} />
-      </ScrollView>
+      <SearchField query={query} onChange={changeQuery} />
+      {/* Android is edge-to-edge, so its window does not shrink for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{
+            paddingHorizontal: SCREEN_MARGIN,
+            paddingBottom: insets.bottom + SCREEN_MARGIN,
+          }}
+        >
+          {!hasSnapshot && (
+            <Banner icon={Info} tone="neutral" title={t('search.townsOnly')} className="mt-2" />
+          )}
+          <SearchContent query={deferredQuery} />
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

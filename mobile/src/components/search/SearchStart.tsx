@@ -25,7 +25,7 @@ function RecentSearches(): ReactElement {
     setRecentSearches(runtime, []);
     showToast({
       message: t('search.recentCleared'),
-      action: { label: t('search.undo'), onPress: () => setRecentSearches(runtime, results) },
+      action: { label: t('common.undo'), onPress: () => setRecentSearches(runtime, results) },
     });
   }
 

@@ -33,6 +33,7 @@ export function FuelPriceRow({
   const status = getPriceStatus(fuelPrice, now);
   const price = outOfStock ? null : fuelPrice.price;
   const isCurrent = status === 'current' && !isLastKnown;
+  const isUnreliable = (status === 'stale' || status === 'outlier') && !isLastKnown;
   const gapMilli =
     isCurrent && price !== null && nationalAverageMilli !== undefined
       ? toMilliEuros(price) - nationalAverageMilli
@@ -45,8 +46,8 @@ export function FuelPriceRow({
         : formatInstant('since', outOfStockSince, now);
     }
     const age = updatedAt !== null && formatAge(updatedAt, now);
-    const doubt = (status === 'stale' || status === 'outlier') && t(`common.status.${status}`);
-    return [age, isLastKnown ? t('station.prices.lastKnown') : doubt].filter(Boolean).join(' · ');
+    const warning = isUnreliable && t(`common.status.${status}`);
+    return [age, isLastKnown ? t('station.prices.lastKnown') : warning].filter(Boolean).join(' · ');
   }
 
   function describeGap(): string | null {
@@ -90,7 +91,11 @@ export function FuelPriceRow({
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <AppText variant="caption" color="textSecondary" className="shrink">
+        <AppText
+          variant="caption"
+          color={isUnreliable ? 'warning' : 'textSecondary'}
+          className="shrink"
+        >
           {timeText}
         </AppText>
         {gapMilli !== null && (

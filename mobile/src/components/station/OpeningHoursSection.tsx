@@ -38,12 +38,12 @@ function DayRow({ dayHours }: { dayHours: DayHours }): ReactElement {
       aria-label={[dayName, isToday && t('station.hours.today'), ...lines]
         .filter(Boolean)
         .join(', ')}
-      className={`rounded-button px-3 py-2 ${isLargeText ? '' : 'flex-row flex-wrap justify-between gap-x-3'} ${isToday ? 'bg-accent-container' : 'bg-transparent'}`}
+      className={`rounded-button px-3 py-2 ${isLargeText ? '' : 'flex-row gap-x-3'} ${isToday ? 'bg-accent-container' : 'bg-transparent'}`}
     >
       <AppText variant={variant} color={isToday ? 'accent' : 'textPrimary'} className="capitalize">
         {dayName}
       </AppText>
-      <View className={isLargeText ? '' : 'shrink items-end'}>
+      <View className={isLargeText ? '' : 'flex-1 flex-row flex-wrap justify-end gap-x-3'}>
         {lines.map((line) => (
           <AppText key={line} variant={variant} color={isToday ? 'accent' : idleColor} isTabular>
             {line}

@@ -25,7 +25,7 @@ export function ServicesSection({ services }: { services: string[] }): ReactElem
           {sortServices(services).map((service) => (
             <View
               key={service}
-              className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-button bg-surface px-3 py-1"
+              className="min-h-9 max-w-full grow flex-row items-center gap-1.5 rounded-button bg-surface px-3 py-1"
             >
               <Icon icon={getServiceIcon(service)} size={16} color="accent" />
               <AppText variant="caption" className="shrink">

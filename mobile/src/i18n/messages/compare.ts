@@ -55,7 +55,6 @@ export const compareMessages = defineMessages({
       title_other: '{{count}} stations de plus avec {{fuel}}',
       fuels: { sp95: 'le SP95', e10: 'l’E10' },
       enabled: 'SP95 et E10 sont comparés ensemble',
-      undo: 'Annuler',
     },
     empty: {
       title: 'Aucune station ne vend ce carburant à moins de {{radiusKm}}\u00a0km',
@@ -122,7 +121,6 @@ export const compareMessages = defineMessages({
       title_other: '{{count}} more stations with {{fuel}}',
       fuels: { sp95: 'SP95', e10: 'E10' },
       enabled: 'SP95 and E10 are compared together',
-      undo: 'Undo',
     },
     empty: {
       title: 'No station sells this fuel within {{radiusKm}} km',

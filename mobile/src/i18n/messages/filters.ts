@@ -20,10 +20,10 @@ export const filtersMessages = defineMessages({
     showMoreLabel: '{{title}}\u00a0: tout afficher',
     apply_one: 'Voir {{total}} station',
     apply_other: 'Voir {{total}} stations',
-    applyInRadius_one: 'Voir {{total}} station à {{radiusKm}}\u00a0km',
-    applyInRadius_other: 'Voir {{total}} stations à {{radiusKm}}\u00a0km',
+    applyInRadius_one: 'Voir {{total}} station à moins de {{radiusKm}}\u00a0km',
+    applyInRadius_other: 'Voir {{total}} stations à moins de {{radiusKm}}\u00a0km',
     noMatch: 'Aucune station',
-    noMatchInRadius: 'Aucune station à {{radiusKm}}\u00a0km',
+    noMatchInRadius: 'Aucune station à moins de {{radiusKm}}\u00a0km',
   },
   en: {
     title: 'Filters',

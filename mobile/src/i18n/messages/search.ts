@@ -15,12 +15,12 @@ export const searchMessages = defineMessages({
     clearRecent: 'Effacer',
     clearRecentLabel: 'Effacer les recherches récentes',
     recentCleared: 'Recherches récentes effacées',
-    undo: 'Annuler',
     introTitle: 'Où ferez-vous le plein\u00a0?',
     introMessage:
       'Essayez «\u00a0Deauville\u00a0», «\u00a042000\u00a0» ou «\u00a0Leclerc Rennes\u00a0». La recherche fonctionne hors ligne et ne quitte pas votre téléphone.',
     noResultTitle: 'Aucun résultat pour «\u00a0{{query}}\u00a0»',
-    noResultMessage: 'Vérifiez l’orthographe, essayez une ville voisine, ou montrez l’endroit.',
+    noResultMessage:
+      'Vérifiez l’orthographe, essayez une ville voisine, ou placez un repère sur la carte.',
     townsOnly: 'Les stations et les codes postaux apparaîtront une fois les prix téléchargés.',
   },
   en: {
@@ -37,12 +37,11 @@ export const searchMessages = defineMessages({
     clearRecent: 'Clear',
     clearRecentLabel: 'Clear recent searches',
     recentCleared: 'Recent searches cleared',
-    undo: 'Undo',
     introTitle: 'Where will you fill up?',
     introMessage:
       'Try “Deauville”, “42000” or “Leclerc Rennes”. Search works offline and never leaves your phone.',
     noResultTitle: 'No result for “{{query}}”',
-    noResultMessage: 'Check the spelling, try a nearby town, or point to the place.',
+    noResultMessage: 'Check the spelling, try a nearby town, or drop a pin on the map.',
     townsOnly: 'Stations and postcodes will appear once prices are downloaded.',
   },
 });

@@ -32,7 +32,7 @@ export const stationMessages = defineMessages({
       title: 'Cette station ne publie plus ses prix',
       message:
         'Elle a quitté les données officielles le {{date}}. Elle a peut-être fermé ou changé d’enseigne.',
-      action: 'Voir {{station}}, au même endroit',
+      action: 'Au même endroit\u00a0: {{station}}',
     },
     prices: {
       label: 'Prix par carburant',

@@ -22,7 +22,7 @@ export const statisticsMessages = defineMessages({
     change: {
       badge: '{{change}} en 7\u00a0jours',
       stable: 'stable',
-      unknown: 'Pas de recul sur 7\u00a0jours',
+      unknown: 'Évolution inconnue',
       down: 'en baisse de {{amount}} euro en 7 jours',
       up: 'en hausse de {{amount}} euro en 7 jours',
       unchanged: 'stable sur 7 jours',
