@@ -115,7 +115,7 @@ describe('DELETE /subscription', () => {
     const response = await deleteSubscription(await createTestRelay(), `${INSTALL_ID}0`);
 
     expect(response.statusCode).toBe(400);
-    expect(response.json().message).toBe('installId: Invalid UUID');
+    expect(response.json().message).toBe('installId: Invalid uuid');
   });
 });
 
