@@ -49,7 +49,7 @@ export function StepLayout({
             {symbol}
           </View>
         )}
-        <AppText role="heading" variant={isLargeText ? 'heading' : 'title'}>
+        <AppText role="heading" variant={isLargeText ? 'price' : 'title'}>
           {title}
         </AppText>
         {message !== undefined && (

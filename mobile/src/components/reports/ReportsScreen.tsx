@@ -44,11 +44,7 @@ export function ReportsScreen(): ReactElement {
             title={t('reports.list.emptyTitle')}
             message={t('reports.list.emptyMessage')}
           >
-            <Button
-              label={t('reports.list.emptyAction')}
-              variant="secondary"
-              onPress={() => router.dismissTo('/')}
-            />
+            <Button label={t('reports.list.emptyAction')} onPress={() => router.dismissTo('/')} />
           </StatusMessage>
         }
       />
