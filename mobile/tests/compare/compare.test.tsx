@@ -120,6 +120,11 @@ describe('shortage', () => {
     expect(screen.getByText('3 of 4 stations have diesel')).toBeOnTheScreen();
   });
 
+  test('a row says when its shortage started', async () => {
+    await launchCompare(ONE_OUT_OF_FOUR);
+    expect(screen.getByText('Sold out since yesterday, 14:20')).toBeOnTheScreen();
+  });
+
   test('one tap sets a restock alert', async () => {
     const { relay } = await launchCompare(ONE_OUT_OF_FOUR);
     await pressByRole('button', /, Diesel$/);

@@ -75,7 +75,7 @@ describe('search', () => {
 
   test.each([
     ['a current price', 1.7, /1\.700Diesel$/],
-    ['a stale price', STALE, /1\.500Dieselmay be outdated$/],
+    ['a stale price', STALE, /Price may be outdated1\.500Diesel$/],
     ['a shortage', OUT_OF_STOCK, /Out of stockDiesel$/],
   ])('a station shows %s of the selected fuel', async (_state, diesel, expectedText) => {
     await launchCompare([['Avia', 1, diesel]]);

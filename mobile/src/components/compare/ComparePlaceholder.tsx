@@ -16,7 +16,7 @@ import { StatusMessage } from '../ui/StatusMessage';
 
 /** The hint's own labels are shortened for the Map, and would be unclear on a lone button. */
 const LOCATION_ACTION_KEYS = {
-  askable: 'compare.center.useLocation',
+  askable: 'compare.center.locate',
   blocked: 'common.openSettings',
   disabled: 'common.openSettings',
   unavailable: 'common.retry',

@@ -77,10 +77,13 @@ export function OfferSummary({
   const statusLabel = status === 'eligible' ? null : t(`common.status.${status}`);
   const isPriceUnreliable = status === 'stale' || status === 'outlier';
   const time = describePriceTime(offer, formatter, now);
-  const rankingNote = (status === 'eligible' && priceNote) || time;
-  const caption = joinParts([fuelName, !isPriceUnreliable && rankingNote]);
-  // The start of a shortage wraps under its badge, and leaves the width to the station.
-  const captionClass = status === 'outOfStock' ? 'max-w-24 text-right' : 'text-right';
+  const caption = joinParts([fuelName, status === 'eligible' && (priceNote ?? time)]);
+  // Too long to sit under the price.
+  const warning = joinParts(
+    isPriceUnreliable
+      ? [time, statusLabel]
+      : [status === 'outOfStock' && t('common.soldOutSince', { since: time })],
+  );
 
   const spokenPrice =
     priceMilli !== null &&
@@ -99,9 +102,9 @@ export function OfferSummary({
       <AppText variant="caption" color="textSecondary">
         {joinParts([isFeatured ? street : distance, opening])}
       </AppText>
-      {isPriceUnreliable && (
+      {warning !== '' && (
         <AppText variant="caption" color="warning">
-          {joinParts([time, statusLabel])}
+          {warning}
         </AppText>
       )}
     </View>
@@ -155,7 +158,7 @@ export function OfferSummary({
             <AppText
               variant="caption"
               color="textSecondary"
-              className={isLargeText ? '' : captionClass}
+              className={isLargeText ? '' : 'text-right'}
             >
               {caption}
             </AppText>

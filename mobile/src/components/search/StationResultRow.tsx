@@ -18,21 +18,15 @@ import { OfferPrice } from '../prices/OfferPrice';
 import { AppText } from '../ui/AppText';
 
 function ResultPrice({ offer }: { offer: Offer }): ReactElement {
-  const { t } = useTranslation();
   const { formatFuel } = useFormatter();
   const isLargeText = useIsLargeText();
   const { status, fuelPrice } = offer;
   return (
-    <View className={isLargeText ? 'items-start' : 'max-w-24 items-end'}>
+    <View className={isLargeText ? 'flex-row flex-wrap items-center gap-x-2' : 'items-end'}>
       <OfferPrice offer={offer} />
       {fuelPrice && status !== 'closed' && (
         <AppText variant="caption" color="textSecondary">
           {formatFuel(fuelPrice.fuel)}
-        </AppText>
-      )}
-      {(status === 'stale' || status === 'outlier') && (
-        <AppText variant="caption" color="warning" className={isLargeText ? '' : 'text-right'}>
-          {t(`common.status.${status}`)}
         </AppText>
       )}
     </View>
@@ -46,6 +40,7 @@ interface StationResultRowProps {
 
 /** Shows the price of the selected fuel, when the station sells it. */
 export function StationResultRow({ result, onPress }: StationResultRowProps): ReactElement {
+  const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const isLargeText = useIsLargeText();
   const center = useCenter();
@@ -63,7 +58,7 @@ export function StationResultRow({ result, onPress }: StationResultRowProps): Re
       className={`min-h-14 gap-x-2 gap-y-1 py-2.5 active:opacity-70 ${isLargeText ? 'flex-col' : 'flex-row items-center'}`}
     >
       <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
-        <BrandMonogram brand={station?.brand ?? null} />
+        {!isLargeText && <BrandMonogram brand={station?.brand ?? null} />}
         <View className="flex-1">
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -78,6 +73,11 @@ export function StationResultRow({ result, onPress }: StationResultRowProps): Re
               {street}
             </AppText>
           ) : null}
+          {(offer?.status === 'stale' || offer?.status === 'outlier') && (
+            <AppText variant="caption" color="warning">
+              {t('search.priceWarning', { status: t(`common.status.${offer.status}`) })}
+            </AppText>
+          )}
         </View>
       </View>
       {offer && <ResultPrice offer={offer} />}

@@ -69,7 +69,7 @@ export function StationHeader({ station }: { station: Station }): ReactElement {
       <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
         <BrandMonogram brand={station.brand} size={48} />
         <View className={isLargeText ? '' : 'flex-1'}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant={isLargeText ? 'price' : 'heading'}>
             {getStationTitle(station)}
           </AppText>
           {subtitle !== null && (

@@ -29,6 +29,7 @@ export const commonMessages = defineMessages({
       yesterday: 'depuis hier, {{time}}',
       earlier: 'depuis le {{date}}',
     },
+    soldOutSince: 'Épuisé {{since}}',
     cheapest: 'La moins chère',
     favorite: 'Favori',
     status: {
@@ -122,6 +123,7 @@ export const commonMessages = defineMessages({
       yesterday: 'since yesterday, {{time}}',
       earlier: 'since {{date}}',
     },
+    soldOutSince: 'Sold out {{since}}',
     cheapest: 'Cheapest',
     favorite: 'Favorite',
     status: {

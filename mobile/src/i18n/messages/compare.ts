@@ -5,7 +5,7 @@ export const compareMessages = defineMessages({
     center: {
       label: 'Centre\u00a0: {{center}}',
       none: 'Choisir un lieu',
-      useLocation: 'Utiliser ma position',
+      locate: 'Utiliser ma position',
       search: 'Rechercher une ville',
       noneTitle: 'Où cherchez-vous du carburant\u00a0?',
     },
@@ -71,7 +71,7 @@ export const compareMessages = defineMessages({
     center: {
       label: 'Centre: {{center}}',
       none: 'Choose a place',
-      useLocation: 'Use my location',
+      locate: 'Use my location',
       search: 'Search for a town',
       noneTitle: 'Where do you need fuel?',
     },
@@ -114,7 +114,7 @@ export const compareMessages = defineMessages({
       title_one: '{{count}} of {{stationCount}} stations has {{fuel}}',
       title_other: '{{count}} of {{stationCount}} stations have {{fuel}}',
       onlyStation: 'The only station in the radius is out of stock',
-      show: 'See the shortages and set an alert',
+      show: 'See shortages and set an alert',
     },
     combine: {
       title_one: '{{count}} more station with {{fuel}}',
