@@ -34,7 +34,10 @@ export const reportSchema = z
     fuel: fuelCodeSchema.nullish(),
     observedPrice: priceSchema.nullish(),
     note: noteSchema.nullish(),
-    createdAt: z.string().datetime({ offset: true }),
+    createdAt: z
+      .string()
+      .datetime({ offset: true })
+      .refine((text) => !Number.isNaN(Date.parse(text)), 'must have a valid offset'),
   })
   .refine((report) => report.type !== 'wrong_price' || Boolean(report.fuel), {
     path: ['fuel'],

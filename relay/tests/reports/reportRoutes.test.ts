@@ -46,6 +46,7 @@ describe('POST /reports', () => {
     ['fuel', { fuel: null }],
     ['note', { note: 'é'.repeat(201) }],
     ['createdAt', { createdAt: 'yesterday' }],
+    ['createdAt', { createdAt: '2026-10-14T10:00:00+99:99' }],
     ['installId', { installId: undefined }],
   ])('answers 400 naming %s', async ([fieldName, overrides]) => {
     const response = await postReport(await createTestRelay(), overrides);
