@@ -271,7 +271,8 @@ describe('centre picker', () => {
   });
 
   test('picking the position itself does not store it', async () => {
-    const { storage } = await launchMap({}, undefined, '/pick-center');
+    const { map, location, storage } = await launchMap({}, undefined, '/pick-center');
+    await panMap(map, location.position);
     await pressByRole('button', 'Compare around here');
     expect(JSON.parse(storage.values.get('store/center')).state.chosenCenter).toBeNull();
   });
