@@ -9,6 +9,12 @@ const STATION_ID = '35000001';
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const getPriceField = (page) => page.getByRole('textbox', { name: 'Price at the pump' });
 
+/** The toast slides in while the sheet closes, and a click on a moving button can miss. */
+async function openReportsFromToast(page) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'View');
+}
+
 async function listStoredReports(relay) {
   const database = await connectDatabase(relay.databaseUrl);
   try {
@@ -30,7 +36,7 @@ test('check 9: an offline report is queued, then sent', async ({ relay, app, pag
   await pressButton(page, 'Send');
   await expect(page.getByText('Report queued')).toBeVisible();
 
-  await pressButton(page, 'View');
+  await openReportsFromToast(page);
   await expect(page.getByText('Queued', { exact: true })).toBeVisible();
   expect(await listStoredReports(relay)).toEqual([]);
 
@@ -76,6 +82,6 @@ test("the relay's hourly limit is told as a duplicate", async ({ app, page }) =>
   await app.relaunch(`/station/${STATION_ID}`);
   await pressButton(page, 'Report');
   await pressButton(page, 'Send');
-  await pressButton(page, 'View');
+  await openReportsFromToast(page);
   await expect(page.getByText('You already reported this problem')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useTabContentInset } from '../../theme/layout';
@@ -11,6 +12,7 @@ import { FLOATING_SHADOW } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const SLIDE_DURATION_MS = 200;
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 
@@ -70,5 +72,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const bottomOffset = useTabContentInset();
-  return <Toast config={TOAST_CONFIG} type="card" position="bottom" bottomOffset={bottomOffset} />;
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="card"
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }
