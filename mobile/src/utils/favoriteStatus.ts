@@ -1,5 +1,4 @@
 import {
-  computeDistanceKm,
   getPriceStatus,
   getStationTitle,
   isClosureActive,
@@ -13,8 +12,6 @@ import {
 } from '@centilitre/domain';
 
 import type { Favorite } from '../store/favoritesStore';
-
-const REPLACEMENT_RADIUS_KM = 0.2;
 
 export type FavoriteStatus =
   | { kind: 'delisted' | 'notSold' }
@@ -67,19 +64,4 @@ export function getFavoriteTexts(
   const subtitleParts = [favorite.label === null ? site.address : stationTitle, site.city];
   const subtitle = subtitleParts.filter((part) => part !== '' && part !== title).join(' · ');
   return { brand: site.brand, title, subtitle };
-}
-
-/** Returns the nearest operating station within 200 m that is not already a favorite. */
-export function findReplacement(
-  stations: Station[],
-  { site }: Favorite,
-  favoriteIds: ReadonlySet<string>,
-  today: string,
-): { station: Station; distanceKm: number } | undefined {
-  return stations
-    .filter((station) => computeDistanceKm(site, station) <= REPLACEMENT_RADIUS_KM)
-    .filter(({ delistedAt, closure }) => delistedAt === null && !isClosureActive(closure, today))
-    .filter(({ id }) => !favoriteIds.has(id))
-    .map((station) => ({ station, distanceKm: computeDistanceKm(site, station) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm)[0];
 }

@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../store/clockStore';
-import { buildFavorite } from '../../store/favoritesStore';
 import { useSnapshot } from '../../store/snapshotStore';
-import { findReplacement } from '../../utils/favoriteStatus';
 import { openStation } from '../../utils/navigation';
+import { findReplacementStation } from '../../utils/replacementStation';
 import { Banner } from '../ui/Banner';
 
 function ClosureBanner({ closure }: { closure: Closure }): ReactElement | null {
@@ -51,8 +50,7 @@ function DelistedBanner({ station, delistedAt }: DelistedBannerProps): ReactElem
   const snapshot = useSnapshot();
   const today = toParisDate(useNow());
   const replacement = useMemo(
-    () =>
-      findReplacement(snapshot?.stations ?? [], buildFavorite(station), new Set(), today)?.station,
+    () => findReplacementStation(snapshot?.stations ?? [], station, today) ?? undefined,
     [snapshot, station, today],
   );
   const date = formatDatePattern(toParisDate(delistedAt), 'D MMMM YYYY');
