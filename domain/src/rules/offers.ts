@@ -52,6 +52,7 @@ function findBestPrice(
   fuels: readonly FuelCode[],
   now: number,
 ): FuelPrice | null {
+  if (fuels.length === 1) return station.prices[fuels[0]!] ?? null;
   let best: FuelPrice | null = null;
   for (const fuel of fuels) {
     const candidate = station.prices[fuel];

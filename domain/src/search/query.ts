@@ -68,6 +68,13 @@ export function filterEntries<Entry extends { text: string }>(
   terms: readonly SearchTerm[],
 ): readonly Entry[] {
   let matches = entries;
-  for (const term of terms) matches = matches.filter((entry) => matchesTerm(entry.text, term));
+  for (const term of terms) {
+    const { prefix } = term;
+    // Most terms have one form, and a function call per entry is costly without a JIT.
+    matches =
+      term.expandedPrefix === null
+        ? matches.filter((entry) => entry.text.includes(prefix))
+        : matches.filter((entry) => matchesTerm(entry.text, term));
+  }
   return matches;
 }

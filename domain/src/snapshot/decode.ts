@@ -14,10 +14,6 @@ import { SnapshotFormatError, validateSnapshotBody } from './validate';
 
 // The encoder writes a cell for every row and index, which the `!` assertions below rely on.
 
-const FUELS_BY_MASK: FuelCode[][] = Array.from({ length: 1 << FUEL_CODES.length }, (_, mask) =>
-  FUEL_CODES.filter((_fuel, bit) => mask & (1 << bit)),
-);
-
 function resolveIndexLists<Value>(indexLists: number[][], values: Value[]): Value[][] {
   const getValue = (index: number): Value => values[index]!;
   return indexLists.map((indexes) => indexes.map(getValue));
@@ -83,13 +79,10 @@ function createPriceReader(body: SnapshotBody): (stationId: string, fuel: FuelCo
   };
 }
 
-function findNewestPriceTime(station: Station): number | null {
-  let newest: number | null = null;
-  for (const fuel in station.prices) {
-    const updatedAt = station.prices[fuel as FuelCode]!.updatedAt;
-    if (updatedAt !== null && (newest === null || updatedAt > newest)) newest = updatedAt;
-  }
-  return newest;
+function setPrice(station: Station, fuelPrice: FuelPrice): void {
+  station.prices[fuelPrice.fuel] = fuelPrice;
+  const { updatedAt } = fuelPrice;
+  if (updatedAt !== null && updatedAt > (station.updatedAt ?? 0)) station.updatedAt = updatedAt;
 }
 
 /** Replaces the changed entries of `stationsById`, without mutating any existing station. */
@@ -101,17 +94,22 @@ function mergeBody(stationsById: Map<string, Station>, body: SnapshotBody): void
   for (const id of body.removedStationIds) stationsById.delete(id);
   columns.id.forEach((id, row) => {
     const previous = stationsById.get(id);
-    const station = columns.hasDetails[row] ? readStation(id) : previous && { ...previous };
+    const station = columns.hasDetails[row]
+      ? readStation(id)
+      : previous && { ...previous, updatedAt: null, prices: {} };
     if (!station) throw new SnapshotFormatError(`station ${id} is new but has no details`);
 
-    if (previous) {
-      station.prices = { ...previous.prices };
-      for (const fuel of FUELS_BY_MASK[columns.removedFuelMask[row]!]!) delete station.prices[fuel];
+    const changedFuelMask = columns.changedFuelMask[row]!;
+    const removedFuelMask = columns.removedFuelMask[row]!;
+    // Indexed, because an iterator per station is slow without a JIT.
+    for (let bit = 0; bit < FUEL_CODES.length; bit++) {
+      if (changedFuelMask & (1 << bit)) {
+        setPrice(station, readPrice(id, FUEL_CODES[bit]!));
+      } else if (previous && !(removedFuelMask & (1 << bit))) {
+        const keptPrice = previous.prices[FUEL_CODES[bit]!];
+        if (keptPrice) setPrice(station, keptPrice);
+      }
     }
-    for (const fuel of FUELS_BY_MASK[columns.changedFuelMask[row]!]!) {
-      station.prices[fuel] = readPrice(id, fuel);
-    }
-    station.updatedAt = findNewestPriceTime(station);
     stationsById.set(id, station);
   });
 }
