@@ -15,10 +15,11 @@ export function compressJson(value: unknown, options: ZlibOptions = {}): Promise
 /** Sends public data that a CDN may cache for 30 seconds and a phone's HTTP cache may not. */
 export async function sendCompressedJson(reply: FastifyReply, gzipBytes: Buffer): Promise<Buffer> {
   const acceptsGzip = negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip']) !== null;
+  const previousVary = reply.getHeader('vary');
   reply.headers({
     'content-type': 'application/json; charset=utf-8',
     'cache-control': 'public, max-age=0, s-maxage=30',
-    vary: ['Accept-Encoding', reply.getHeader('vary') ?? []].flat().join(', '),
+    vary: previousVary === undefined ? 'Accept-Encoding' : `Accept-Encoding, ${previousVary}`,
   });
   if (!acceptsGzip) return decompress(gzipBytes);
   reply.header('content-encoding', 'gzip');
