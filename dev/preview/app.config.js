@@ -4,6 +4,7 @@ module.exports = {
   scheme: 'centilitre',
   version: require('@centilitre/mobile/package.json').version,
   platforms: ['web'],
+  userInterfaceStyle: 'automatic',
   web: { output: 'single' },
   extra: {
     relayUrl: process.env.RELAY_URL ?? 'http://localhost:4000',
