@@ -6,6 +6,7 @@ import { FIXTURE_NOW } from '../../dev/fixtures/stations';
 import { buildSceneOptions, serveSceneSnapshot, startDrag } from '../support/favoriteScenes';
 import { buildFeedStation } from '../support/feedStations';
 import { test } from '../support/fixtures';
+import { waitForToastAction } from '../support/toast';
 
 const stationId = '35000001';
 const STATION = buildFeedStation({
@@ -36,6 +37,7 @@ async function openStation({ app, relay }) {
 async function watchDiesel({ app, page, relay }) {
   await openStation({ app, relay });
   await pressButton(page, 'Add to favorites');
+  await waitForToastAction(page, /^Alert me$/);
   await pressButton(page, /^Alert me$/);
   await expect.poll(() => listInstallIds(relay)).toHaveLength(1);
 }
@@ -131,6 +133,7 @@ test.describe('gestures', () => {
     await page.mouse.up();
     await expect.poll(() => listStoredLabels(app)).toEqual(['Home']);
     await expect(page).toHaveURL(/favorites$/);
+    await waitForToastAction(page, 'Undo');
     await pressButton(page, 'Undo');
     await expect(page.getByRole('button', { name: /^Work/ })).toBeInViewport({ ratio: 1 });
   });

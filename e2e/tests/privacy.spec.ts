@@ -6,6 +6,7 @@ import { expect } from '@playwright/test';
 import { baseConfig } from '../support/baseConfig';
 import { buildFeedStation } from '../support/feedStations';
 import { test } from '../support/fixtures';
+import { waitForToastAction } from '../support/toast';
 
 const POSITION = { lat: 48.273619, lon: -1.538427 };
 /** The latitude's leading digits, as an integer encoding would write them. */
@@ -85,6 +86,7 @@ async function visitEveryScreen(page) {
     await pressAndWaitForRequest(/^Send$/, '/reports');
     await waitForSheetToClose();
     await pressButton('Add to favorites');
+    await waitForToastAction(page, /^Alert me$/);
     await pressAndWaitForRequest(/^Alert me$/, '/subscription');
     await pressButton(/^Back$/);
   });

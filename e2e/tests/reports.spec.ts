@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 import { buildFeedStation } from '../support/feedStations';
 import { test } from '../support/fixtures';
+import { waitForToastAction } from '../support/toast';
 
 const STATION_ID = '35000001';
 
@@ -12,6 +13,7 @@ const getPriceField = (page) => page.getByRole('textbox', { name: 'Price at the 
 /** The toast slides in while the sheet closes, and a click on a moving button can miss. */
 async function openReportsFromToast(page) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForToastAction(page, 'View');
   await pressButton(page, 'View');
 }
 
